@@ -1,0 +1,5 @@
+export * from "./access";
+export * from "./applyEdit";
+export * from "./changes";
+export * from "./rules";
+export * from "./undo";

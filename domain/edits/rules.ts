@@ -1,0 +1,133 @@
+import { balanceOf, holdsOthersMoney, reversalOf } from "../goals/balances";
+import { budgetLimitId, exceptionId, isDerivedId, listOrderId, reversalId } from "../ids";
+import { LIMITS } from "../limits";
+import { parentKeyOf, traitsOf } from "../records/kinds";
+import { isLive } from "../records/order";
+import type { RecordSource } from "../records/RecordSet";
+import type { FieldName, RecordOf, WritableKind } from "../records/types";
+import { canSee } from "./access";
+import { changedNames } from "./changes";
+
+/** Why an edit is not applied. `noAccess` covers "does not exist" too, so strangers learn nothing. */
+export type Refusal =
+	| "invalid"
+	| "noAccess"
+	| "ownerOnly"
+	| "unchangeable"
+	| "categoryDeleted"
+	| "tooManySubtasks"
+	| "wrongCurrency"
+	| "overdrawn"
+	| "holdsOthersMoney"
+	| "tooManyEdits";
+
+export interface Attempt<K extends WritableKind = WritableKind> {
+	source: RecordSource;
+	userId: string;
+	kind: K;
+	before: RecordOf<K> | undefined;
+	after: RecordOf<K>;
+	changed: readonly string[];
+}
+
+type Rule<K extends WritableKind> = (attempt: Attempt<K>) => Refusal | undefined;
+
+const unless = (allowed: boolean, refusal: Refusal): Refusal | undefined => (allowed ? undefined : refusal);
+
+function membersMayChange<K extends "category" | "moneyRecord">(
+	{ userId, after, changed }: Attempt<K>,
+	fields: readonly FieldName<K>[],
+): Refusal | undefined {
+	const open: readonly string[] = fields;
+	return unless(after.ownerId === userId || changed.every((name) => open.includes(name)), "ownerOnly");
+}
+
+const claimsOwnId = (id: string, derived: string | null): Refusal | undefined =>
+	unless(!isDerivedId(id) || id === derived, "invalid");
+
+function checkParent({ source, userId, kind, after, changed }: Attempt): Refusal | undefined {
+	const link = traitsOf(kind).parent;
+	const parent = parentKeyOf(kind, after);
+	if (!link || !parent || !changed.includes(link.field)) return undefined;
+	if (!canSee(source, userId, parent)) return "noAccess";
+	// Anything filed in a deleted category would vanish, so the user gets to refile it instead.
+	return unless(!(parent.kind === "category" && source.get("category", parent.id)?.deleted), "categoryDeleted");
+}
+
+function checkReversal({ source, userId, after }: Attempt<"contribution">): Refusal | undefined {
+	if (after.reverses === null) return claimsOwnId(after.id, null);
+	const original = source.get("contribution", after.reverses);
+	if (original?.userId !== userId) return "noAccess";
+	const mirrors = changedNames("contribution", after, reversalOf(original).fields).length === 0;
+	return unless(mirrors && after.id === reversalId(original.id), "invalid");
+}
+
+function checkContribution(attempt: Attempt<"contribution">): Refusal | undefined {
+	const { source, userId, after } = attempt;
+	const entries = source.childrenOf("contribution", after.goalId);
+	const earlier = entries.find((entry) => entry.userId === userId);
+	// People keep their own money for good, so they can take it out of a goal that they no longer see.
+	const settlesOwnMoney = earlier !== undefined && (after.amount < 0 || after.reverses !== null);
+	return (
+		(settlesOwnMoney ? undefined : checkParent(attempt)) ??
+		checkReversal(attempt) ??
+		unless(after.currency === (earlier ?? source.get("goal", after.goalId))?.currency, "wrongCurrency") ??
+		unless(balanceOf(userId, entries) + after.amount >= 0, "overdrawn")
+	);
+}
+
+function checkSpendingCategory({ source, after, changed }: Attempt<"moneyRecord">): Refusal | undefined {
+	if (!changed.includes("budgetCategoryId")) return undefined;
+	return unless(source.get("budgetCategory", after.budgetCategoryId)?.ownerId === after.ownerId, "noAccess");
+}
+
+function checkSubtaskCount({ source, after, changed }: Attempt<"subtask">): Refusal | undefined {
+	if (after.deleted || !(changed.includes("eventId") || changed.includes("deleted"))) return undefined;
+	const siblings = source.childrenOf("subtask", after.eventId).filter(isLive);
+	return unless(siblings.length < LIMITS.subtasksPerEvent, "tooManySubtasks");
+}
+
+function checkGoal({ source, userId, after, changed }: Attempt<"goal">): Refusal | undefined {
+	if (changed.includes("sharedCategoryId") && after.ownerId !== userId) return "ownerOnly";
+	if (!(changed.includes("deleted") && after.deleted)) return undefined;
+	return unless(!holdsOthersMoney(userId, source.childrenOf("contribution", after.id)), "holdsOthersMoney");
+}
+
+const RULES: { [K in WritableKind]: Rule<K>[] } = {
+	profile: [({ userId, after }) => unless(after.id === userId, "noAccess")],
+	listOrder: [({ after }) => unless(after.id === listOrderId(after.ownerId, after.list), "invalid")],
+	category: [(attempt) => membersMayChange(attempt, ["name", "color"])],
+	event: [checkParent],
+	eventException: [
+		checkParent,
+		({ after }) => claimsOwnId(after.id, exceptionId(after.eventId, after.occurrenceDate)),
+	],
+	subtask: [checkParent, checkSubtaskCount],
+	subtaskCompletion: [checkParent],
+	todo: [checkParent],
+	todoCompletion: [checkParent],
+	budgetCategory: [],
+	budgetLimit: [
+		checkParent,
+		({ after }) => claimsOwnId(after.id, budgetLimitId(after.budgetCategoryId, after.month, after.currency)),
+	],
+	moneyRecord: [
+		(attempt) => membersMayChange(attempt, ["amount", "localDate", "note"]),
+		checkParent,
+		checkSpendingCategory,
+	],
+	goal: [checkGoal, checkParent],
+	contribution: [checkContribution],
+};
+
+/** Judges a well-formed edit by someone who sees the record, or is making it. */
+export function refusalOf<K extends WritableKind>(attempt: Attempt<K>): Refusal | undefined {
+	const { appendOnly, fixed = [] } = traitsOf(attempt.kind);
+	if (attempt.before && (appendOnly ?? fixed.some((name) => attempt.changed.includes(name)))) return "unchangeable";
+
+	for (const rule of RULES[attempt.kind]) {
+		const refusal = rule(attempt);
+		if (refusal) return refusal;
+	}
+	return undefined;
+}

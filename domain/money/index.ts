@@ -1,0 +1,4 @@
+export * from "./currencies";
+export * from "./formatAmount";
+export * from "./parseAmount";
+export * from "./totals";

@@ -1,0 +1,9 @@
+import { createHash, randomInt } from "node:crypto";
+
+/** Without 0, O, 1, I and L, which people mistake for each other. */
+const ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+
+export const randomCode = (length: number): string =>
+	Array.from({ length }, () => ALPHABET[randomInt(ALPHABET.length)]).join("");
+
+export const sha256 = (text: string): string => createHash("sha256").update(text).digest("hex");
