@@ -19,6 +19,7 @@ export type Refusal =
 	| "wrongCurrency"
 	| "overdrawn"
 	| "holdsOthersMoney"
+	| "pastLeftover"
 	| "tooManyEdits";
 
 export interface Attempt<K extends WritableKind = WritableKind> {

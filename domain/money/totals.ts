@@ -2,7 +2,7 @@ import { sumBy } from "../collections";
 import type { Contribution, MoneyRecord } from "../records/types";
 import type { Month } from "../time/days";
 
-/** Whose money is counted, and in what. Nothing is ever summed across people or currencies. */
+/** Whose money is counted, and in what. Nothing is ever summed across currencies. */
 export interface Purse {
 	userId: string;
 	currency: string;
@@ -15,30 +15,50 @@ export interface Totals {
 }
 
 export interface Leftover extends Totals {
+	month: Month;
 	allocated: number;
 	/** Negative when the month is overspent or over-allocated. */
 	leftover: number;
+	/** The part of a shortfall that went to goals, and so can be taken back. */
+	overAllocated: number;
 }
+
+export const noTotals = (): Totals => ({ income: 0, expense: 0, net: 0 });
 
 export const countsFor = ({ userId, currency }: Purse, record: MoneyRecord): boolean =>
 	!record.deleted && record.ownerId === userId && record.currency === currency;
 
-export function totalsOf(records: readonly MoneyRecord[], purse: Purse): Totals {
-	const sums = { income: 0, expense: 0 };
-	for (const record of records) if (countsFor(purse, record)) sums[record.type] += record.amount;
-	return { ...sums, net: sums.income - sums.expense };
+export function addTo(totals: Totals, { type, amount }: MoneyRecord): void {
+	totals[type] += amount;
+	totals.net += type === "income" ? amount : -amount;
 }
 
-/** `records` are the month's. Contributions count by the month they were taken from, whatever their date. */
+/** Contributions count by the month that they were taken from, whatever their date. */
 export function leftoverOf(
 	month: Month,
-	records: readonly MoneyRecord[],
+	{ income, expense, net }: Totals,
 	contributions: readonly Contribution[],
 	purse: Purse,
 ): Leftover {
-	const totals = totalsOf(records, purse);
 	const allocated = sumBy(contributions, ({ userId, currency, fromLeftoverMonth, amount }) =>
 		userId === purse.userId && currency === purse.currency && fromLeftoverMonth === month ? amount : 0,
 	);
-	return { ...totals, allocated, leftover: totals.net - allocated };
+	const leftover = net - allocated;
+	return { month, income, expense, net, allocated, leftover, overAllocated: Math.max(0, Math.min(allocated, -leftover)) };
+}
+
+export interface EarlierLeftover {
+	month: Month;
+	leftover: number;
+	/** What the months since have fallen short by, which this money may already have covered. */
+	deficitSince: number;
+}
+
+/** Takes the months from the current one backwards, and gives the earlier ones that still hold money. */
+export function earlierLeftovers(newestFirst: readonly Leftover[]): EarlierLeftover[] {
+	let deficitSince = 0;
+	return newestFirst.flatMap(({ month, leftover }, index) => {
+		deficitSince += Math.max(0, -leftover);
+		return index > 0 && leftover > 0 ? [{ month, leftover, deficitSince }] : [];
+	});
 }

@@ -35,6 +35,7 @@ const TRAITS: { [K in Kind]: Traits<K> } = {
 			"repeatWeekdays",
 			"repeatMonthlyBy",
 			"repeatDay",
+			"repeatMinutes",
 			"repeatUntil",
 			"repeatCount",
 		],

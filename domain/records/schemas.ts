@@ -64,7 +64,10 @@ const event = z
 		repeatEvery: upTo(LIMITS.repeatEvery, "everyOutOfRange").default(1),
 		repeatWeekdays: z.array(z.int().min(1).max(7)).max(7).default([]),
 		repeatMonthlyBy: z.enum(["date", "weekday", "lastWeekday", "lastDay"]).default("date"),
+		/** The day of the month aimed at, when the series begins on a clamped date. */
 		repeatDay: orNull(z.int().min(1).max(31)),
+		/** The time of day aimed at, when the series begins at one that a clock change skips. */
+		repeatMinutes: orNull(z.int().min(0).max(1439)),
 		repeatUntil: orNull(dayValue),
 		repeatCount: orNull(upTo(LIMITS.repeatCount, "countOutOfRange")),
 		notes: notes.default(""),

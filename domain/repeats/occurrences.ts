@@ -1,4 +1,4 @@
-import { DAY_MS, dayFromNumber, dayNumber, type Day, type DayRange } from "../time/days";
+import { DAY_MS, MINUTE_MS, dayFromNumber, dayNumber, type Day, type DayRange } from "../time/days";
 import { dayAt, fromWallClock, toWallClock } from "../time/zones";
 import { Schedule, type RepeatRule } from "./schedule";
 
@@ -7,6 +7,7 @@ export interface EventTimes {
 	startAt: string;
 	endAt: string;
 	timeZone: string;
+	repeatMinutes?: number | null;
 }
 
 export interface Series extends EventTimes, RepeatRule {
@@ -64,12 +65,20 @@ export function daysTouched({ allDay, startAt, endAt }: Span, timeZone: string):
 	return { from: dayAt(startAt, timeZone), to: dayAt(Math.max(startAt, endAt - 1), timeZone) };
 }
 
+/** `repeatMinutes` counts only while it leads to the stored start, so a stale one cannot move a series. */
+function aimedWallClock(start: number, { timeZone, repeatMinutes }: EventTimes): number {
+	const wallClock = toWallClock(start, timeZone);
+	if (typeof repeatMinutes !== "number") return wallClock;
+	const aimed = Math.floor(wallClock / DAY_MS) * DAY_MS + repeatMinutes * MINUTE_MS;
+	return fromWallClock(aimed, timeZone) === start ? aimed : wallClock;
+}
+
 /** Moves an event's span to another day number, keeping its wall-clock time and its length. */
 function spanPlacer(event: EventTimes): (day: number) => Span {
 	const { allDay, timeZone } = event;
 	const first = Date.parse(event.startAt);
 	const length = Date.parse(event.endAt) - first;
-	const wallClock = allDay ? first : toWallClock(first, timeZone);
+	const wallClock = allDay ? first : aimedWallClock(first, event);
 	const firstDay = Math.floor(wallClock / DAY_MS);
 
 	return (day) => {
@@ -83,7 +92,8 @@ function spanPlacer(event: EventTimes): (day: number) => Span {
 export const plannedSpan = (event: EventTimes, occurrenceDate: Day): Span =>
 	spanPlacer(event)(dayNumber(occurrenceDate));
 
-function changedSpan(planned: Span, { allDay, startAt, endAt }: SeriesException): Span {
+export function changedSpan(planned: Span, exception: SeriesException | undefined): Span {
+	const { allDay, startAt, endAt } = exception ?? {};
 	if (!startAt) return planned;
 	const start = Date.parse(startAt);
 	const end = endAt ? Date.parse(endAt) : start + planned.endAt - planned.startAt;

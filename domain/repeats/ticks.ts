@@ -40,13 +40,13 @@ function nextEntry(
 	return { date, done, completedAt: toTimestamp(Math.max(now, latest ? Date.parse(latest.completedAt) + 1 : 0)) };
 }
 
-export function tickTodo(source: RecordSource, todoId: string, tick: Tick): Change {
+export function todoTick(source: RecordSource, todoId: string, tick: Tick): Change {
 	const entry = nextEntry(source.childrenOf("todoCompletion", todoId), tick);
 	return { kind: "todoCompletion", id: newId(), fields: { todoId, ...entry } };
 }
 
-export function tickSubtask(source: RecordSource, { id, eventId }: Subtask, tick: Tick): Change {
-	if (source.get("event", eventId)?.rrule === "none") return { kind: "subtask", id, fields: { done: tick.done } };
+export function subtaskTick(source: RecordSource, id: string, repeats: boolean, tick: Tick): Change {
+	if (!repeats) return { kind: "subtask", id, fields: { done: tick.done } };
 	const entry = nextEntry(source.childrenOf("subtaskCompletion", id), tick);
 	return { kind: "subtaskCompletion", id: newId(), fields: { subtaskId: id, ...entry } };
 }

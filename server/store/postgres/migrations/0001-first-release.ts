@@ -121,6 +121,7 @@ const calendar = sql`
 		repeat_weekdays smallint[] not null check (repeat_weekdays <@ '{1,2,3,4,5,6,7}'),
 		repeat_monthly_by text not null check (repeat_monthly_by in ('date', 'weekday', 'lastWeekday', 'lastDay')),
 		repeat_day smallint check (repeat_day between 1 and 31),
+		repeat_minutes smallint check (repeat_minutes between 0 and 1439),
 		repeat_until date,
 		repeat_count smallint check (repeat_count > 0),
 		notes text not null

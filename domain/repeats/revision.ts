@@ -1,0 +1,114 @@
+import { dequal } from "dequal/lite";
+import type { CalendarEvent, FieldsOf } from "../records/types";
+import { dayOfMonth, shiftDay, type Day } from "../time/days";
+import { toTimestamp } from "../time/zones";
+import { aimingAt, eventTimesOf, movedTo, startMinutesOf, type EventDraft } from "./drafts";
+import { plannedSpan, seriesStartOf, type EventTimes } from "./occurrences";
+import { repeatsByDate, tidyRule, weekOfMonth } from "./ruleChoices";
+import { aimedDay, Schedule } from "./schedule";
+
+export type Scope = "one" | "following" | "all";
+
+/** What the user did to one occurrence in the editor. */
+export interface Revision {
+	event: CalendarEvent;
+	occurrenceDate: Day;
+	opened: EventDraft;
+	edited: EventDraft;
+}
+
+type Touched = Record<"title" | "notes" | "category" | "times" | "day" | "rule" | "subtaskList", boolean>;
+
+/** Only what was touched is written, so whatever another member changed meanwhile stays. */
+export function touchedIn({ opened, edited }: Pick<Revision, "opened" | "edited">): Touched {
+	const differs = (read: (draft: EventDraft) => unknown): boolean => !dequal(read(opened), read(edited));
+	return {
+		title: differs(({ title }) => title),
+		notes: differs(({ notes }) => notes),
+		category: differs(({ categoryId }) => categoryId),
+		times: differs(({ times }) => eventTimesOf(times)),
+		day: differs(({ times }) => times.start.day),
+		rule: differs(({ rule }) => tidyRule(rule)),
+		subtaskList: differs(({ subtasks }) => subtasks.map(({ id, title }) => [id, title])),
+	};
+}
+
+export const scheduleOf = (event: FieldsOf<"event">): Schedule => new Schedule(seriesStartOf(event), event);
+
+export const isFirstOccurrence = (event: CalendarEvent, date: Day): boolean => date <= seriesStartOf(event);
+
+/** The day on which the rule is to put the edited occurrence. */
+export const anchorOf = (revision: Omit<Revision, "event">): Day =>
+	touchedIn(revision).day ? revision.edited.times.start.day : revision.occurrenceDate;
+
+function timesFrom(revision: Revision, day: Day): Required<EventTimes> {
+	const { event, edited } = revision;
+	if (touchedIn(revision).times) return eventTimesOf(movedTo(edited.times, { ...edited.times.start, day }));
+
+	const { allDay, startAt, endAt } = plannedSpan(event, day);
+	const times = { allDay, startAt: toTimestamp(startAt), endAt: toTimestamp(endAt), timeZone: event.timeZone };
+	return aimingAt(event.repeatMinutes ?? startMinutesOf(event), times);
+}
+
+/** The revised series, were it to begin on `day`. */
+function revisedFrom(revision: Revision, day: Day): FieldsOf<"event"> {
+	const { event, edited } = revision;
+	const touched = touchedIn(revision);
+	const series = { ...event, ...(touched.rule && tidyRule(edited.rule)) };
+	const oldStart = seriesStartOf(event);
+
+	// Beginning on a clamped date must not turn the 31st into the 28th, or a fifth Friday into a fourth.
+	const keepsAim = !touched.day && series.rrule === event.rrule && series.repeatMonthlyBy === event.repeatMonthlyBy;
+	const aimed = keepsAim && repeatsByDate(series) ? aimedDay(oldStart, event) : 0;
+	const aimsAtFifth = keepsAim && day !== oldStart && series.repeatMonthlyBy === "weekday" && weekOfMonth(oldStart) === 5;
+
+	return {
+		...series,
+		...timesFrom(revision, day),
+		title: touched.title ? edited.title : event.title,
+		notes: touched.notes ? edited.notes : event.notes,
+		categoryId: touched.category ? edited.categoryId : event.categoryId,
+		repeatDay: aimed > dayOfMonth(day) ? aimed : null,
+		repeatMonthlyBy: aimsAtFifth ? "lastWeekday" : series.repeatMonthlyBy,
+	};
+}
+
+/** The whole series, revised. Only a revision of its first occurrence moves its first date. */
+export function revisedSeries(revision: Revision): FieldsOf<"event"> {
+	const { event, occurrenceDate } = revision;
+	const moves = touchedIn(revision).day && (event.rrule === "none" || isFirstOccurrence(event, occurrenceDate));
+	return revisedFrom(revision, moves ? anchorOf(revision) : seriesStartOf(event));
+}
+
+/** The series from the edited occurrence on, revised. Its count is what is left, which may be nothing. */
+export function revisedTail(revision: Revision): FieldsOf<"event"> {
+	const tail = revisedFrom(revision, anchorOf(revision));
+	const passed = scheduleOf(revision.event).countBefore(revision.occurrenceDate);
+	return { ...tail, repeatCount: tail.repeatCount && Math.max(tail.repeatCount - passed, 0) };
+}
+
+/** Ends a series just before one of its dates. One that ends by count still does. */
+export function endingBefore(event: CalendarEvent, date: Day): Partial<FieldsOf<"event">> {
+	if (event.repeatCount) return { repeatCount: Math.min(event.repeatCount, scheduleOf(event).countBefore(date)) };
+	return event.repeatUntil && event.repeatUntil < date ? {} : { repeatUntil: shiftDay(date, -1) };
+}
+
+export function deletionScopes(event: CalendarEvent, date: Day): Scope[] {
+	if (event.rrule === "none") return ["all"];
+	return isFirstOccurrence(event, date) ? ["one", "all"] : ["one", "following", "all"];
+}
+
+/** The scopes in which a revision makes sense. None if there is nothing to ask about. */
+export function savingScopes(revision: Revision): Scope[] {
+	const { event, occurrenceDate } = revision;
+	const touched = touchedIn(revision);
+	if (event.rrule === "none" || !Object.values(touched).includes(true)) return [];
+
+	const hasTail = revisedTail(revision).repeatCount !== 0;
+	const fits: Record<Scope, boolean> = {
+		one: !touched.rule && !touched.category,
+		following: hasTail,
+		all: !touched.day || !hasTail || isFirstOccurrence(event, occurrenceDate),
+	};
+	return deletionScopes(event, occurrenceDate).filter((scope) => fits[scope]);
+}

@@ -1,0 +1,48 @@
+import { changedFields, changedNames, pickFields, type Change } from "../edits/changes";
+import { groupBy } from "../collections";
+import { newId } from "../ids";
+import type { RecordSource } from "../records/RecordSet";
+import type { FieldsOf, Todo } from "../records/types";
+import { shiftDay, type Day } from "../time/days";
+import { Schedule } from "./schedule";
+import { latestCompletion } from "./ticks";
+
+/** One day's to-do as the editor holds it: `date` is the day that was opened. */
+export type TodoDraft = Omit<FieldsOf<"todo">, "deleted">;
+
+export const todoSchedule = ({ date, repeat, repeatUntil }: TodoDraft): Schedule =>
+	new Schedule(date, { rrule: repeat, repeatUntil });
+
+function lastTickedDay(source: RecordSource, todoId: string): Day | undefined {
+	const byDay = groupBy(source.childrenOf("todoCompletion", todoId), ({ date }) => date);
+	const ticked = Array.from(byDay).filter(([date, entries]) => latestCompletion(entries, date)?.done);
+	return ticked
+		.map(([date]) => date)
+		.sort()
+		.at(-1);
+}
+
+/** A new schedule starts a new to-do, after the last day ticked, so the old one's history stays as it was. */
+export function reviseTodo(source: RecordSource, todo: Todo, opened: TodoDraft, edited: TodoDraft): Change[] {
+	const { id } = todo;
+	const touched: Partial<TodoDraft> = pickFields(edited, changedNames("todo", opened, edited));
+	const inPlace: Change[] = [{ kind: "todo", id, fields: touched }];
+	if (todo.repeat === "none" || !(touched.date ?? touched.repeat)) return inPlace;
+
+	const ticked = lastTickedDay(source, id) ?? "";
+	const dayBefore = shiftDay(opened.date < edited.date ? opened.date : edited.date, -1);
+	const repeatUntil = ticked > dayBefore ? ticked : dayBefore;
+	if (repeatUntil < todo.date) return inPlace;
+
+	const { title, note, categoryId } = edited;
+	const wording = changedFields("todo", opened, { title, note, categoryId });
+	const ended: Change = { kind: "todo", id, fields: { ...wording, repeatUntil } };
+
+	const movedOneOff = edited.repeat === "none" && !todoSchedule({ ...todo, repeatUntil }).includes(edited.date);
+	const [date] = movedOneOff ? [edited.date] : todoSchedule(edited).next(shiftDay(repeatUntil, 1), 1);
+	return date ? [ended, { kind: "todo", id: newId(), fields: { ...todo, ...touched, date } }] : [ended];
+}
+
+export function stopTodoFrom({ id, date }: Todo, day: Day): Change {
+	return { kind: "todo", id, fields: day > date ? { repeatUntil: shiftDay(day, -1) } : { deleted: true } };
+}

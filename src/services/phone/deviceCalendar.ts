@@ -1,0 +1,47 @@
+import { DAY_MS, daysTouched, toTimestamp } from "@dayjar/domain";
+import * as Calendar from "expo-calendar";
+import { Linking, Platform } from "react-native";
+import type { CalendarAccess, DeviceCalendar, DeviceEvent } from "../types";
+
+const ACCESS: Record<string, CalendarAccess> = { granted: "granted", undetermined: "undetermined" };
+
+/** iOS reports write-only access as denied. */
+const accessOf = ({ status }: { status: string }): CalendarAccess => ACCESS[status] ?? "denied";
+
+function toDeviceEvent(event: Calendar.ExpoCalendarEvent, timeZone: string): DeviceEvent {
+	let startAt = new Date(event.startDate).getTime();
+	let endAt = new Date(event.endDate).getTime();
+	if (event.allDay) {
+		// Android bounds a whole day by UTC midnights; iOS runs it from local midnight to 23:59:59.
+		const days = daysTouched({ allDay: false, startAt, endAt }, Platform.OS === "android" ? "UTC" : timeZone);
+		[startAt, endAt] = [Date.parse(days.from), Date.parse(days.to)];
+	}
+	return {
+		sourceCalendarId: event.calendarId,
+		sourceEventId: event.id,
+		title: event.title || "",
+		allDay: event.allDay,
+		startAt: toTimestamp(startAt),
+		endAt: toTimestamp(endAt),
+	};
+}
+
+export const phoneCalendar: DeviceCalendar = {
+	getAccess: async () => accessOf(await Calendar.getCalendarPermissions()),
+	requestAccess: async () => accessOf(await Calendar.requestCalendarPermissions()),
+	openSystemSettings: () => Linking.openSettings(),
+
+	async listCalendars() {
+		// Without the type, iOS would want access to Reminders too.
+		const calendars = await Calendar.getCalendars(Calendar.EntityTypes.EVENT);
+		return calendars.map(({ id, title, color }) => ({ id, title, color }));
+	},
+
+	async listEvents(calendarIds, { from, to }, timeZone) {
+		// Android reads an empty list as every calendar.
+		if (calendarIds.length === 0) return [];
+		const start = new Date(Date.parse(from) - DAY_MS);
+		const end = new Date(Date.parse(to) + 2 * DAY_MS);
+		return (await Calendar.listEvents(calendarIds, start, end)).map((event) => toDeviceEvent(event, timeZone));
+	},
+};
