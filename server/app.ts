@@ -26,7 +26,13 @@ export interface ServerOptions extends Omit<Context, "tokens" | "now"> {
 
 export async function buildServer(options: ServerOptions): Promise<Server> {
 	const { store, issuers, notifier, tokenSecret, now = Date.now, trustedProxies = [], log } = options;
-	const context: Context = { store, issuers, notifier, now, tokens: await createTokenSigner(tokenSecret, now) };
+	const context: Context = {
+		store,
+		issuers,
+		notifier,
+		now,
+		tokens: await createTokenSigner(tokenSecret, now),
+	};
 
 	const server = Fastify({
 		logger: log ? privateLogging(log) : false,

@@ -4,7 +4,9 @@ import type { FastifyLoggerOptions } from "fastify";
  * Logs say which route failed and where in the code, and nothing that a user sent:
  * addresses can hold anything, and PostgreSQL quotes whole rows in its error messages.
  */
-export const privateLogging = (stream: NonNullable<FastifyLoggerOptions["stream"]>): FastifyLoggerOptions => ({
+export const privateLogging = (
+	stream: NonNullable<FastifyLoggerOptions["stream"]>,
+): FastifyLoggerOptions => ({
 	stream,
 	serializers: {
 		req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }),

@@ -1,6 +1,10 @@
 import type { IdentityProvider } from "@dayjar/domain";
 import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT, type JWTPayload } from "jose";
-import { PROVIDER_ADDRESSES, type IdentityIssuer, type IdentityIssuers } from "../../server/accounts/identity";
+import {
+	PROVIDER_ADDRESSES,
+	type IdentityIssuer,
+	type IdentityIssuers,
+} from "../../server/accounts/identity";
 
 const AUDIENCE = "app.dayjar.dev";
 
@@ -25,7 +29,9 @@ export async function createStandInIssuer(): Promise<StandInIssuer> {
 		sign(provider, claims) {
 			const [iss] = PROVIDER_ADDRESSES[provider].issuer;
 			const exp = Math.floor(Date.now() / 1000) + 600;
-			return new SignJWT({ iss, aud: AUDIENCE, exp, ...claims }).setProtectedHeader({ alg: "RS256" }).sign(privateKey);
+			return new SignJWT({ iss, aud: AUDIENCE, exp, ...claims })
+				.setProtectedHeader({ alg: "RS256" })
+				.sign(privateKey);
 		},
 	};
 }

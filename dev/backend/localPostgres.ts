@@ -7,7 +7,10 @@ export function localPostgresUrl(): string {
 	return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(PGHOST)}:${PGPORT}/postgres`;
 }
 
-export async function withClient<Result>(url: string, work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+export async function withClient<Result>(
+	url: string,
+	work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
 	const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 3_000 });
 	await client.connect();
 	try {
@@ -23,7 +26,9 @@ export async function ensureDatabase(serverUrl: string, name: string): Promise<s
 		const { rowCount } = await client.query("select from pg_database where datname = $1", [name]);
 		if (rowCount) return;
 		// Spelled out, because a server set up without a locale would otherwise count bytes and not characters.
-		await client.query(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8' locale 'C'`);
+		await client.query(
+			`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8' locale 'C'`,
+		);
 	});
 	const url = new URL(serverUrl);
 	url.pathname = `/${name}`;

@@ -54,7 +54,11 @@ export const codeValue = z
 	.overwrite((code) => code.replace(/[\s\p{Pd}\p{C}]/gu, ""))
 	.min(1, problem("required"));
 
-export const recoverySchema = z.object({ email: emailValue, recoveryCode: codeValue, password: newPasswordValue });
+export const recoverySchema = z.object({
+	email: emailValue,
+	recoveryCode: codeValue,
+	password: newPasswordValue,
+});
 
 export const passwordProofSchema = z.object({ currentPassword: passwordValue });
 

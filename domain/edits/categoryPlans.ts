@@ -12,7 +12,12 @@ export const countFiled = (source: RecordSource, categoryId: string, ...kinds: F
  * follow their category, which Undo revives with them. Money and goals are never deleted, only detached:
  * the user's own here, so that Undo attaches them again, and other members' by the server.
  */
-export function deleteCategory(source: RecordSource, userId: string, id: string, moveTo: string | null): Change[] {
+export function deleteCategory(
+	source: RecordSource,
+	userId: string,
+	id: string,
+	moveTo: string | null,
+): Change[] {
 	function refile<K extends FiledKind>(kind: K, fields: Change<K>["fields"]): Change[] {
 		const movable = source
 			.childrenOf(kind, id)
@@ -21,7 +26,9 @@ export function deleteCategory(source: RecordSource, userId: string, id: string,
 	}
 
 	return [
-		...(moveTo ? [...refile("event", { categoryId: moveTo }), ...refile("todo", { categoryId: moveTo })] : []),
+		...(moveTo
+			? [...refile("event", { categoryId: moveTo }), ...refile("todo", { categoryId: moveTo })]
+			: []),
 		...refile("moneyRecord", { categoryId: moveTo }),
 		...refile("goal", { sharedCategoryId: null }),
 		{ kind: "category", id, fields: { deleted: true } },

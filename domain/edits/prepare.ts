@@ -70,6 +70,7 @@ export function prepareEdits(
 	}
 
 	const bytes = group ? edits.reduce((sum, edit) => sum + editBytes(edit), 0) : 0;
-	if (group && (edits.length > LIMITS.editsPerPush || bytes > LIMITS.pushBytes)) throw new EditRefused("tooManyEdits");
+	if (group && (edits.length > LIMITS.editsPerPush || bytes > LIMITS.pushBytes))
+		throw new EditRefused("tooManyEdits");
 	return { edits, undo: undo.reverse() };
 }

@@ -33,7 +33,8 @@ export const refilableEdit = (item: RefusedItem, userId: string): UnsentEdit | u
 			["noAccess", "categoryDeleted", "invalid"].includes(edit.refusal ?? ""),
 	);
 
-export const retryChanges = (item: RefusedItem): Change[] => item.map(({ kind, id, fields }) => ({ kind, id, fields }));
+export const retryChanges = (item: RefusedItem): Change[] =>
+	item.map(({ kind, id, fields }) => ({ kind, id, fields }));
 
 /** Makes the same edits in another category. A record that the user no longer has is copied under a new id. */
 export function refileChanges(source: RecordSource, item: RefusedItem, categoryId: string | null): Change[] {
@@ -48,9 +49,16 @@ export function refileChanges(source: RecordSource, item: RefusedItem, categoryI
 		if (source.get(kind, id)) return [{ kind, id, fields: { ...edit.fields, ...relinked } }];
 		if (parent && parentId === undefined && !source.get(parent.kind, parent.id)) return [];
 
-		const derivedId = parentId && "occurrenceDate" in record ? exceptionId(parentId, record.occurrenceDate) : undefined;
+		const derivedId =
+			parentId && "occurrenceDate" in record ? exceptionId(parentId, record.occurrenceDate) : undefined;
 		const copyId = copyIds.get(id) ?? derivedId ?? newId();
 		copyIds.set(id, copyId);
-		return [{ kind, id: copyId, fields: { ...pickFields(record, changedNames(kind, undefined, record)), ...relinked } }];
+		return [
+			{
+				kind,
+				id: copyId,
+				fields: { ...pickFields(record, changedNames(kind, undefined, record)), ...relinked },
+			},
+		];
 	});
 }

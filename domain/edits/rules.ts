@@ -52,7 +52,10 @@ function checkParent({ source, userId, kind, after, changed }: Attempt): Refusal
 	if (!link || !parent || !changed.includes(link.field)) return undefined;
 	if (!canSee(source, userId, parent)) return "noAccess";
 	// Anything filed in a deleted category would vanish, so the user gets to refile it instead.
-	return unless(!(parent.kind === "category" && source.get("category", parent.id)?.deleted), "categoryDeleted");
+	return unless(
+		!(parent.kind === "category" && source.get("category", parent.id)?.deleted),
+		"categoryDeleted",
+	);
 }
 
 function checkReversal({ source, userId, after }: Attempt<"contribution">): Refusal | undefined {
@@ -124,7 +127,8 @@ const RULES: { [K in WritableKind]: Rule<K>[] } = {
 /** Judges a well-formed edit by someone who sees the record, or is making it. */
 export function refusalOf<K extends WritableKind>(attempt: Attempt<K>): Refusal | undefined {
 	const { appendOnly, fixed = [] } = traitsOf(attempt.kind);
-	if (attempt.before && (appendOnly ?? fixed.some((name) => attempt.changed.includes(name)))) return "unchangeable";
+	if (attempt.before && (appendOnly ?? fixed.some((name) => attempt.changed.includes(name))))
+		return "unchangeable";
 
 	for (const rule of RULES[attempt.kind]) {
 		const refusal = rule(attempt);

@@ -12,7 +12,10 @@ export const balanceOf = (userId: string, contributions: readonly Contribution[]
 export const holdsOthersMoney = (userId: string, contributions: readonly Contribution[]): boolean =>
 	savedIn(contributions) > balanceOf(userId, contributions);
 
-export function goalStatus({ status, target }: Pick<Goal, "status" | "target">, saved: number): Goal["status"] {
+export function goalStatus(
+	{ status, target }: Pick<Goal, "status" | "target">,
+	saved: number,
+): Goal["status"] {
 	if (status === "archived") return status;
 	return saved >= target ? "reached" : "active";
 }

@@ -23,10 +23,18 @@ export const standingEntries = (contributions: readonly Contribution[]): Contrib
 	historyOf(contributions).flatMap(({ contribution, undone }) => (undone ? [] : [contribution]));
 
 /** Someone has bought the goal, and this user has savings in it but has not recorded their part. */
-export function owesPurchaseRecord(goal: Goal, contributions: readonly Contribution[], userId: string): boolean {
+export function owesPurchaseRecord(
+	goal: Goal,
+	contributions: readonly Contribution[],
+	userId: string,
+): boolean {
 	if (!goal.boughtOn || balanceOf(userId, contributions) <= 0) return false;
-	const latest = standingEntries(contributions).find((entry) => entry.userId === userId && entry.purpose === "purchase");
-	return !latest || latest.localDate < goal.boughtOn;
+	const own = standingEntries(contributions).filter((entry) => entry.userId === userId);
+	// Money saved after an earlier purchase belongs to a goal that was reopened and has been bought again.
+	const latest = own
+		.sort((a, b) => compareCodes(b.id, a.id))
+		.find(({ amount, purpose }) => amount > 0 || purpose === "purchase");
+	return latest?.purpose !== "purchase";
 }
 
 export interface StrandedBalance {
@@ -44,7 +52,9 @@ export function strandedBalances(
 	userId: string,
 ): StrandedBalance[] {
 	const known = new Map(goals.map((goal) => [goal.id, goal]));
-	const stranded = contributions.filter((entry) => entry.userId === userId && (known.get(entry.goalId)?.deleted ?? true));
+	const stranded = contributions.filter(
+		(entry) => entry.userId === userId && (known.get(entry.goalId)?.deleted ?? true),
+	);
 
 	return Array.from(groupBy(stranded, ({ goalId }) => goalId)).flatMap(([goalId, entries]) => {
 		const named = entries.find(({ goalName }) => goalName) ?? entries[0];
@@ -79,7 +89,10 @@ export function savingsCurve(
 	return Array.from({ length: steps + 1 }, (_, step): SavingsPoint => {
 		const elapsed = Math.round((step * span) / steps);
 		const day = step === todayStep ? today : shiftDay(origin, elapsed);
-		const point: SavingsPoint = { day, needed: toDeadline && Math.ceil(goal.target * Math.min(1, elapsed / toDeadline)) };
+		const point: SavingsPoint = {
+			day,
+			needed: toDeadline && Math.ceil(goal.target * Math.min(1, elapsed / toDeadline)),
+		};
 		if (step < todayStep) point.saved = savedIn(contributions.filter(({ localDate }) => localDate <= day));
 		if (step === todayStep) point.saved = saved;
 		return point;

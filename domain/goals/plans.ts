@@ -17,7 +17,10 @@ export type Transfer = Pick<Contribution, "goalId" | "amount" | "currency" | "lo
 function entries({ amount, ...fields }: Transfer & Partial<FieldsOf<"contribution">>): Change[] {
 	if (amount === 0) return [];
 	const part = Math.sign(amount) * Math.min(Math.abs(amount), LIMITS.amount);
-	return [{ kind: "contribution", id: newId(), fields: { ...fields, amount: part } }, ...entries({ ...fields, amount: amount - part })];
+	return [
+		{ kind: "contribution", id: newId(), fields: { ...fields, amount: part } },
+		...entries({ ...fields, amount: amount - part }),
+	];
 }
 
 export function leftoverIn(records: RecordSet, month: Month, purse: Purse): Leftover {
@@ -28,7 +31,13 @@ export function leftoverIn(records: RecordSet, month: Month, purse: Purse): Left
 /** Money from outside the monthly figures, so no leftover changes. */
 export const deposit = (transfer: Transfer): Change[] => entries(transfer);
 
-export function allocate(records: RecordSet, purse: Purse, month: Month, shares: Shares, localDate: Day): Change[] {
+export function allocate(
+	records: RecordSet,
+	purse: Purse,
+	month: Month,
+	shares: Shares,
+	localDate: Day,
+): Change[] {
 	if (totalOf(shares) > leftoverIn(records, month, purse).leftover) throw new EditRefused("pastLeftover");
 	const common = { currency: purse.currency, localDate, fromLeftoverMonth: month, batchId: newId() };
 	return Object.entries(shares).flatMap(([goalId, amount]) => entries({ ...common, goalId, amount }));
@@ -84,7 +93,11 @@ export const markBought = ({ id, boughtOn }: Goal, day: Day): Change => ({
 	fields: { status: "archived", boughtOn: boughtOn ?? day },
 });
 
-export const reopenGoal = (id: string): Change => ({ kind: "goal", id, fields: { status: "active", boughtOn: null } });
+export const reopenGoal = (id: string): Change => ({
+	kind: "goal",
+	id,
+	fields: { status: "active", boughtOn: null },
+});
 
 export type Purchase = Pick<FieldsOf<"moneyRecord">, "amount" | "budgetCategoryId" | "localDate">;
 
@@ -93,8 +106,17 @@ export function recordPurchase(records: RecordSet, userId: string, goal: Goal, p
 	const { id: goalId, name, currency, sharedCategoryId } = goal;
 	const { localDate } = purchase;
 	const expenseId = newId();
-	const fromSavings = Math.min(purchase.amount, balanceOf(userId, records.childrenOf("contribution", goalId)));
-	const expense = { ...purchase, type: "expense", currency, note: name, categoryId: sharedCategoryId } as const;
+	const fromSavings = Math.min(
+		purchase.amount,
+		balanceOf(userId, records.childrenOf("contribution", goalId)),
+	);
+	const expense = {
+		...purchase,
+		type: "expense",
+		currency,
+		note: name,
+		categoryId: sharedCategoryId,
+	} as const;
 	const spent = { goalId, currency, localDate, amount: -Math.max(0, fromSavings) };
 	return [
 		markBought(goal, localDate),
@@ -103,7 +125,13 @@ export function recordPurchase(records: RecordSet, userId: string, goal: Goal, p
 	];
 }
 
-export function deleteGoal(records: RecordSet, userId: string, goal: Goal, day: Day, destination: Destination): Change[] {
+export function deleteGoal(
+	records: RecordSet,
+	userId: string,
+	goal: Goal,
+	day: Day,
+	destination: Destination,
+): Change[] {
 	const amount = Math.max(0, balanceOf(userId, records.childrenOf("contribution", goal.id)));
 	return [
 		...takeOut({ goalId: goal.id, amount, currency: goal.currency, localDate: day }, destination),
@@ -120,7 +148,8 @@ export function undoContribution(records: RecordSet, entry: Contribution): Chang
 	const changes: Change[] = parts.map(reversalOf);
 	if (purpose !== "purchase" || !batchId) return changes;
 
-	if (records.get("moneyRecord", batchId)) changes.push({ kind: "moneyRecord", id: batchId, fields: { deleted: true } });
+	if (records.get("moneyRecord", batchId))
+		changes.push({ kind: "moneyRecord", id: batchId, fields: { deleted: true } });
 	const otherPurchases = records
 		.childrenOf("contribution", goalId)
 		.filter((each) => each.purpose === "purchase" && each.batchId !== batchId);

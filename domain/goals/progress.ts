@@ -49,7 +49,11 @@ function paceToward(deadline: Day, progress: GoalProgress, paidThisMonth: number
 }
 
 /** Money moved over from another goal says nothing about how fast someone saves. */
-function forecast({ remaining, startedOn }: GoalProgress, contributions: readonly Contribution[], month: Month): Month | undefined {
+function forecast(
+	{ remaining, startedOn }: GoalProgress,
+	contributions: readonly Contribution[],
+	month: Month,
+): Month | undefined {
 	const months = Math.min(RECENT_MONTHS, Math.max(1, monthsApart(monthOf(startedOn), month) + 1));
 	const savings = contributions.filter(({ purpose }) => purpose === "saving");
 	const recent = savedSince(shiftMonth(month, 1 - months), savings);
@@ -60,7 +64,12 @@ function forecast({ remaining, startedOn }: GoalProgress, contributions: readonl
 export const percentOf = (saved: number, target: number): number =>
 	Math.max(0, Math.min(100, Math.floor((saved * 100) / target)));
 
-export function progressOf(goal: Goal, contributions: readonly Contribution[], today: Day, timeZone: string): GoalProgress {
+export function progressOf(
+	goal: Goal,
+	contributions: readonly Contribution[],
+	today: Day,
+	timeZone: string,
+): GoalProgress {
 	const saved = savedIn(contributions);
 	const createdOn = dayAt(Date.parse(goal.createdAt), timeZone);
 	const progress: GoalProgress = {
@@ -69,7 +78,10 @@ export function progressOf(goal: Goal, contributions: readonly Contribution[], t
 		saved,
 		remaining: Math.max(0, goal.target - saved),
 		percent: percentOf(saved, goal.target),
-		startedOn: contributions.reduce((first, { localDate }) => (localDate < first ? localDate : first), createdOn),
+		startedOn: contributions.reduce(
+			(first, { localDate }) => (localDate < first ? localDate : first),
+			createdOn,
+		),
 		parts: Array.from(groupBy(contributions, ({ userId }) => userId))
 			.map(([userId, entries]) => ({ userId, amount: savedIn(entries) }))
 			.filter(({ amount }) => amount > 0)

@@ -4,7 +4,9 @@ import type { GoalProgress } from "./progress";
 /** Amounts by goal id. */
 export type Shares = Record<string, number>;
 
-type Claim = Pick<GoalProgress, "remaining" | "pace"> & { goal: Pick<GoalProgress["goal"], "id" | "deadline"> };
+type Claim = Pick<GoalProgress, "remaining" | "pace"> & {
+	goal: Pick<GoalProgress["goal"], "id" | "deadline">;
+};
 
 /** Goals come in order of priority. No split overfills a goal, and what fits nowhere stays unallocated. */
 type Split = (amount: number, goals: readonly Claim[]) => Shares;
@@ -21,7 +23,9 @@ const evenly: Split = (amount, goals) => {
 	const equal = Math.floor(amount / goals.length);
 	const small = goals.filter(({ remaining }) => remaining <= equal);
 	if (small.length === 0) {
-		return Object.fromEntries(goals.map(({ goal }, place) => [goal.id, equal + Number(place < amount % goals.length)]));
+		return Object.fromEntries(
+			goals.map(({ goal }, place) => [goal.id, equal + Number(place < amount % goals.length)]),
+		);
 	}
 
 	const filled = inTurn(amount, small, ({ remaining }) => remaining);
@@ -38,4 +42,5 @@ const byDeadline: Split = (amount, goals) => {
 
 export const SPLITS = { evenly, byPriority, byDeadline };
 
-export const totalOf = (shares: Shares): number => Object.values(shares).reduce((sum, share) => sum + share, 0);
+export const totalOf = (shares: Shares): number =>
+	Object.values(shares).reduce((sum, share) => sum + share, 0);

@@ -16,11 +16,18 @@ export function limitIn(
 	limits: readonly BudgetLimit[],
 ): number | null {
 	if (limits.length === 0) return budget.currency === currency ? budget.monthlyLimit : null;
-	const inForce = limits.filter((limit) => !limit.deleted && limit.currency === currency && limit.month <= month);
+	const inForce = limits.filter(
+		(limit) => !limit.deleted && limit.currency === currency && limit.month <= month,
+	);
 	return inForce.sort((a, b) => compareCodes(b.month, a.month))[0]?.amount ?? null;
 }
 
-export function setLimit(budgetCategoryId: string, month: Month, currency: string, amount: number | null): Change {
+export function setLimit(
+	budgetCategoryId: string,
+	month: Month,
+	currency: string,
+	amount: number | null,
+): Change {
 	const id = budgetLimitId(budgetCategoryId, month, currency);
 	return { kind: "budgetLimit", id, fields: { budgetCategoryId, month, currency, amount, deleted: false } };
 }
@@ -35,7 +42,8 @@ export function budgetLevel(spent: number, limit: number | null): BudgetLevel {
 }
 
 export function sliderEnd(spentLastMonth: number, spentThisMonth: number): number {
-	const end = spentLastMonth > 0 ? 2 * spentLastMonth : Math.max(SLIDER_END_WITHOUT_HISTORY, 2 * spentThisMonth);
+	const end =
+		spentLastMonth > 0 ? 2 * spentLastMonth : Math.max(SLIDER_END_WITHOUT_HISTORY, 2 * spentThisMonth);
 	return Math.min(Math.ceil(end / SLIDER_STEP), Math.floor(LIMITS.amount / SLIDER_STEP)) * SLIDER_STEP;
 }
 

@@ -1,19 +1,8 @@
 import { data as iso4217 } from "currency-codes";
 
-export interface Currency {
-	code: string;
-	/** The English name in ISO 4217. */
-	name: string;
-	decimals: number;
-}
+const decimalsByCode = new Map(iso4217.map(({ code, digits }) => [code, digits]));
 
-export const CURRENCIES: readonly Currency[] = iso4217.map(({ code, currency, digits }) => ({
-	code,
-	name: currency,
-	decimals: digits,
-}));
-
-const decimalsByCode = new Map(CURRENCIES.map(({ code, decimals }) => [code, decimals]));
+export const CURRENCIES: readonly string[] = Array.from(decimalsByCode.keys());
 
 export const isCurrency = (code: string): boolean => decimalsByCode.has(code);
 

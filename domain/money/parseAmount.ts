@@ -28,11 +28,19 @@ const refuse = (reason: AmountProblem): ParsedAmount => ({ ok: false, reason });
 const tidy = (text: string): string =>
 	text.normalize("NFKC").replace(DIRECTION_MARKS, "").replaceAll("。", ".").replaceAll("、", ",").trim();
 
-const unitKey = (text: string): string => tidy(text).replace(/[\s.+]/g, "").toUpperCase();
+const unitKey = (text: string): string =>
+	tidy(text)
+		.replace(/[\s.+]/g, "")
+		.toUpperCase();
 
 function unitsOf(currency: string, locale: string): string[] {
 	const narrow = currencySign(currency, "en", "narrow");
-	const signs = [narrow, currency.slice(0, 2) + narrow, currencySign(currency, "en"), currencySign(currency, locale)];
+	const signs = [
+		narrow,
+		currency.slice(0, 2) + narrow,
+		currencySign(currency, "en"),
+		currencySign(currency, locale),
+	];
 	return [currency, ...signs, UNIT_WORDS[currency] ?? ""].map(unitKey);
 }
 
@@ -57,7 +65,9 @@ export function parseAmount(text: string, currency: string, locale: string): Par
 	if (figure === undefined) return refuse("notANumber");
 	if (MINUS.test(typed)) return refuse("negative");
 
-	const stray = [prefix, suffix].map(unitKey).find((unit) => unit && !unitsOf(currency, locale).includes(unit));
+	const stray = [prefix, suffix]
+		.map(unitKey)
+		.find((unit) => unit && !unitsOf(currency, locale).includes(unit));
 	if (stray) return refuse(isCurrency(stray) || /\p{Sc}/u.test(stray) ? "otherCurrency" : "notANumber");
 
 	const decimals = decimalsOf(currency);

@@ -1,4 +1,4 @@
-import { getOrCreate } from "../collections";
+import { getOrCreate, groupBy } from "../collections";
 import type { MoneyRecord } from "../records/types";
 import { daysIn, monthRange, type Day, type Month } from "../time/days";
 import { addTo, countsFor, noTotals, type Purse, type Totals } from "./totals";
@@ -48,9 +48,31 @@ export function byPurse(records: readonly MoneyRecord[]): PurseRecords[] {
 	for (const record of records) {
 		if (record.deleted) continue;
 		const { ownerId: userId, currency } = record;
-		const purse = getOrCreate(purses, userId + currency, () => ({ userId, currency, records: [], ...noTotals() }));
+		const purse = getOrCreate(purses, userId + currency, () => ({
+			userId,
+			currency,
+			records: [],
+			...noTotals(),
+		}));
 		purse.records.push(record);
 		addTo(purse, record);
 	}
 	return Array.from(purses.values());
+}
+
+export interface CurrencyTotals extends Totals {
+	currency: string;
+	purses: PurseRecords[];
+}
+
+/** Everyone's money together, one total for each currency, with each person's part. */
+export function byCurrency(records: readonly MoneyRecord[]): CurrencyTotals[] {
+	return Array.from(
+		groupBy(byPurse(records), ({ currency }) => currency),
+		([currency, purses]) => {
+			const totals = noTotals();
+			for (const purse of purses) for (const record of purse.records) addTo(totals, record);
+			return { ...totals, currency, purses };
+		},
+	);
 }

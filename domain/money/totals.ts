@@ -44,7 +44,15 @@ export function leftoverOf(
 		userId === purse.userId && currency === purse.currency && fromLeftoverMonth === month ? amount : 0,
 	);
 	const leftover = net - allocated;
-	return { month, income, expense, net, allocated, leftover, overAllocated: Math.max(0, Math.min(allocated, -leftover)) };
+	return {
+		month,
+		income,
+		expense,
+		net,
+		allocated,
+		leftover,
+		overAllocated: Math.max(0, Math.min(allocated, -leftover)),
+	};
 }
 
 export interface EarlierLeftover {

@@ -67,7 +67,8 @@ export const KINDS = Object.keys(TRAITS) as Kind[];
 
 export const traitsOf = (kind: Kind): Traits => TRAITS[kind] as Traits;
 
-export const childKindsOf = (kind: Kind): Kind[] => KINDS.filter((child) => TRAITS[child].parent?.kind === kind);
+export const childKindsOf = (kind: Kind): Kind[] =>
+	KINDS.filter((child) => TRAITS[child].parent?.kind === kind);
 
 /** Reads a field by name, for code that serves every kind. */
 export const fieldOf = (record: object, name: string): unknown => (record as Record<string, unknown>)[name];
@@ -77,7 +78,8 @@ function idIn(record: object, field: string | undefined): string | undefined {
 	return typeof id === "string" ? id : undefined;
 }
 
-export const ownerOf = (kind: Kind, record: AnyRecord): string | undefined => idIn(record, TRAITS[kind].owner);
+export const ownerOf = (kind: Kind, record: AnyRecord): string | undefined =>
+	idIn(record, TRAITS[kind].owner);
 
 /** Works on an edit's fields as well as on a whole record. */
 export function parentKeyOf(kind: Kind, record: object): RecordKey | undefined {

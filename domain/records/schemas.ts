@@ -26,11 +26,13 @@ const limit = orNull(z.int().min(0).max(LIMITS.amount));
 
 const upTo = (most: number, code: ValueProblem): z.ZodInt => z.int(code).min(1, code).max(most, code);
 
-/** A rule between fields, which is checked only once each of them is sound. */
+const UNRELATED_TO_TIME: unknown[] = ["categoryId", "title", "notes", "note", "repeatEvery", "repeatCount"];
+
+/** A rule between times, which is checked as soon as each of them is sound. */
 const blame = (field: string, code: ValueProblem): z.core.$ZodCustomParams => ({
 	path: [field],
 	error: problem(code),
-	when: ({ issues }) => issues.length === 0,
+	when: ({ issues }) => issues.every(({ path }) => UNRELATED_TO_TIME.includes(path?.[0])),
 });
 
 const profile = z.object({

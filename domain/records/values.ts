@@ -3,18 +3,24 @@ import { LIMITS } from "../limits";
 import { isCurrency } from "../money/currencies";
 import { isTimeZone, toTimestamp } from "../time/zones";
 
+const VALUE_PROBLEMS = [
+	"required",
+	"tooLong",
+	"badCharacter",
+	"dateOutOfRange",
+	"endBeforeStart",
+	"untilBeforeStart",
+	"everyOutOfRange",
+	"countOutOfRange",
+	"invalidEmail",
+	"passwordTooShort",
+] as const;
+
 /** What a schema can say about a value. Forms translate these. */
-export type ValueProblem =
-	| "required"
-	| "tooLong"
-	| "badCharacter"
-	| "dateOutOfRange"
-	| "endBeforeStart"
-	| "untilBeforeStart"
-	| "everyOutOfRange"
-	| "countOutOfRange"
-	| "invalidEmail"
-	| "passwordTooShort";
+export type ValueProblem = (typeof VALUE_PROBLEMS)[number];
+
+export const isValueProblem = (message: unknown): message is ValueProblem =>
+	VALUE_PROBLEMS.some((code) => code === message);
 
 export const problem = (code: ValueProblem): string => code;
 
@@ -22,7 +28,7 @@ export const problem = (code: ValueProblem): string => code;
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const CANONICAL_TIMESTAMP = /^.{19}\.\d{3}Z$/;
 
-function inSupportedYears(date: string): boolean {
+export function inSupportedYears(date: string): boolean {
 	const year = Number(date.slice(0, 4));
 	return year >= LIMITS.firstYear && year <= LIMITS.lastYear;
 }

@@ -88,7 +88,12 @@ export const liveExceptionsOf = (source: RecordSource, eventId: string): EventEx
 export const exceptionOn = (source: RecordSource, eventId: string, date: Day): EventException | undefined =>
 	liveExceptionsOf(source, eventId).find(({ occurrenceDate }) => occurrenceDate === date);
 
-export function draftOf(source: RecordSource, event: CalendarEvent, occurrenceDate: Day, deviceZone: string): EventDraft {
+export function draftOf(
+	source: RecordSource,
+	event: CalendarEvent,
+	occurrenceDate: Day,
+	deviceZone: string,
+): EventDraft {
 	const exception = exceptionOn(source, event.id, occurrenceDate);
 	const { allDay, startAt, endAt } = changedSpan(plannedSpan(event, occurrenceDate), exception);
 	// A series follows the clock of its own zone, so that is the clock by which it is edited.

@@ -4,7 +4,13 @@ import type { RecordSource } from "../records/RecordSet";
 import type { CalendarEvent, EventException, FieldsOf } from "../records/types";
 import type { Day } from "../time/days";
 import { eventTimesOf, liveExceptionsOf, type EventDraft } from "./drafts";
-import { changeOccurrence, overridesGivenUp, overridesNothing, removeException, skipOccurrence } from "./exceptionPlans";
+import {
+	changeOccurrence,
+	overridesGivenUp,
+	overridesNothing,
+	removeException,
+	skipOccurrence,
+} from "./exceptionPlans";
 import {
 	anchorOf,
 	endingBefore,
@@ -42,9 +48,13 @@ function sortOut(
 ): { kept: EventException[]; dropped: number } {
 	const [before, after] = [scheduleOf(revision.event), scheduleOf(revised)];
 	const meaningful = exceptions
-		.map((each) => (each.occurrenceDate === revision.occurrenceDate ? { ...each, ...overridesGivenUp(revision) } : each))
+		.map((each) =>
+			each.occurrenceDate === revision.occurrenceDate ? { ...each, ...overridesGivenUp(revision) } : each,
+		)
 		.filter((each) => before.includes(each.occurrenceDate) && !overridesNothing(each));
-	const kept = meaningful.filter(({ occurrenceDate }) => revised.rrule !== "none" && after.includes(occurrenceDate));
+	const kept = meaningful.filter(
+		({ occurrenceDate }) => revised.rrule !== "none" && after.includes(occurrenceDate),
+	);
 	return { kept, dropped: meaningful.length - kept.length };
 }
 
@@ -55,7 +65,10 @@ const subtaskLists = ({ opened, edited }: Revision): Parameters<typeof saveSubta
 
 function reviseOne(source: RecordSource, revision: Revision, now: number): EventPlan {
 	const target = { eventId: revision.event.id, repeats: true, date: revision.occurrenceDate, now };
-	const changes = [...changeOccurrence(source, revision), ...saveSubtasks(source, subtaskLists(revision), target)];
+	const changes = [
+		...changeOccurrence(source, revision),
+		...saveSubtasks(source, subtaskLists(revision), target),
+	];
 	return { changes, droppedExceptions: 0 };
 }
 
@@ -72,7 +85,9 @@ function reviseAll(source: RecordSource, revision: Revision, now: number): Event
 		{ kind: "event", id: event.id, fields },
 		...exceptions.map((exception): Change => {
 			const revised = kept.find(({ id }) => id === exception.id);
-			return revised ? { kind: "eventException", id: revised.id, fields: revised } : removeException(exception);
+			return revised
+				? { kind: "eventException", id: revised.id, fields: revised }
+				: removeException(exception);
 		}),
 		...saveSubtasks(source, subtaskLists(revision), target, ticksMove),
 	];
@@ -110,5 +125,7 @@ export const reviseEvent = (source: RecordSource, revision: Revision, scope: Sco
 export function deleteEvent(source: RecordSource, event: CalendarEvent, date: Day, scope: Scope): Change[] {
 	if (scope === "one") return [skipOccurrence(source, event.id, date)];
 	const keepsEarlier = scope === "following" && !isFirstOccurrence(event, date);
-	return [{ kind: "event", id: event.id, fields: keepsEarlier ? endingBefore(event, date) : { deleted: true } }];
+	return [
+		{ kind: "event", id: event.id, fields: keepsEarlier ? endingBefore(event, date) : { deleted: true } },
+	];
 }

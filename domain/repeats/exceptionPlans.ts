@@ -12,14 +12,28 @@ type Overrides = Pick<EventException, "title" | "notes" | "allDay" | "startAt" |
 const PLANNED_TIMES = { allDay: null, startAt: null, endAt: null };
 const AS_IN_SERIES: Overrides = { title: null, notes: null, ...PLANNED_TIMES };
 
-export const overridesNothing = ({ kind, title, notes, startAt }: Overrides & Pick<EventException, "kind">): boolean =>
+export const overridesNothing = ({
+	kind,
+	title,
+	notes,
+	startAt,
+}: Overrides & Pick<EventException, "kind">): boolean =>
 	kind === "changed" && (title ?? notes ?? startAt) === null;
 
-function setException(source: RecordSource, eventId: string, date: Day, fields: Partial<EventException>): Change {
+function setException(
+	source: RecordSource,
+	eventId: string,
+	date: Day,
+	fields: Partial<EventException>,
+): Change {
 	const id = exceptionOn(source, eventId, date)?.id ?? exceptionId(eventId, date);
 	// An exception that was undone still holds what it said, and none of that may come back with it.
 	const blank = source.get("eventException", id)?.deleted && { ...AS_IN_SERIES, kind: "changed" as const };
-	return { kind: "eventException", id, fields: { eventId, occurrenceDate: date, deleted: false, ...blank, ...fields } };
+	return {
+		kind: "eventException",
+		id,
+		fields: { eventId, occurrenceDate: date, deleted: false, ...blank, ...fields },
+	};
 }
 
 /** Blanked as well as deleted, because a device that never saw it may revive it by changing the same date. */
@@ -50,7 +64,9 @@ export function changeOccurrence(source: RecordSource, revision: Revision): Chan
 	const planned = plannedSpan(event, occurrenceDate);
 	const { allDay, startAt, endAt } = eventTimesOf(edited.times);
 	const asPlanned =
-		allDay === planned.allDay && Date.parse(startAt) === planned.startAt && Date.parse(endAt) === planned.endAt;
+		allDay === planned.allDay &&
+		Date.parse(startAt) === planned.startAt &&
+		Date.parse(endAt) === planned.endAt;
 
 	const overrides = overridesGivenUp(revision);
 	if (touched.title && edited.title !== event.title) overrides.title = edited.title;

@@ -111,7 +111,8 @@ export function occurrencesBetween<Event extends Series>(
 	const schedule = new Schedule(seriesStartOf(event), event);
 	const place = spanPlacer(event);
 	const excepted = new Map<Day, SeriesException>();
-	for (const exception of exceptions) if (!exception.deleted) excepted.set(exception.occurrenceDate, exception);
+	for (const exception of exceptions)
+		if (!exception.deleted) excepted.set(exception.occurrenceDate, exception);
 
 	const occurrences: Occurrence<Event>[] = [];
 	const addIfInView = (occurrenceDate: Day, span: Span, change?: SeriesException): void => {

@@ -43,10 +43,18 @@ export const anchorOf = (revision: Omit<Revision, "event">): Day =>
 
 function timesFrom(revision: Revision, day: Day): Required<EventTimes> {
 	const { event, edited } = revision;
-	if (touchedIn(revision).times) return eventTimesOf(movedTo(edited.times, { ...edited.times.start, day }));
+	const touched = touchedIn(revision);
+	// An event that begins to repeat does so by the clock that the editor showed.
+	if (touched.times || (touched.rule && event.rrule === "none"))
+		return eventTimesOf(movedTo(edited.times, { ...edited.times.start, day }));
 
 	const { allDay, startAt, endAt } = plannedSpan(event, day);
-	const times = { allDay, startAt: toTimestamp(startAt), endAt: toTimestamp(endAt), timeZone: event.timeZone };
+	const times = {
+		allDay,
+		startAt: toTimestamp(startAt),
+		endAt: toTimestamp(endAt),
+		timeZone: event.timeZone,
+	};
 	return aimingAt(event.repeatMinutes ?? startMinutesOf(event), times);
 }
 
@@ -58,9 +66,11 @@ function revisedFrom(revision: Revision, day: Day): FieldsOf<"event"> {
 	const oldStart = seriesStartOf(event);
 
 	// Beginning on a clamped date must not turn the 31st into the 28th, or a fifth Friday into a fourth.
-	const keepsAim = !touched.day && series.rrule === event.rrule && series.repeatMonthlyBy === event.repeatMonthlyBy;
+	const keepsAim =
+		!touched.day && series.rrule === event.rrule && series.repeatMonthlyBy === event.repeatMonthlyBy;
 	const aimed = keepsAim && repeatsByDate(series) ? aimedDay(oldStart, event) : 0;
-	const aimsAtFifth = keepsAim && day !== oldStart && series.repeatMonthlyBy === "weekday" && weekOfMonth(oldStart) === 5;
+	const aimsAtFifth =
+		keepsAim && day !== oldStart && series.repeatMonthlyBy === "weekday" && weekOfMonth(oldStart) === 5;
 
 	return {
 		...series,
@@ -76,7 +86,10 @@ function revisedFrom(revision: Revision, day: Day): FieldsOf<"event"> {
 /** The whole series, revised. Only a revision of its first occurrence moves its first date. */
 export function revisedSeries(revision: Revision): FieldsOf<"event"> {
 	const { event, occurrenceDate } = revision;
-	const moves = touchedIn(revision).day && (event.rrule === "none" || isFirstOccurrence(event, occurrenceDate));
+	const touched = touchedIn(revision);
+	if (event.rrule === "none" && (touched.times || touched.rule))
+		return revisedFrom(revision, revision.edited.times.start.day);
+	const moves = touched.day && isFirstOccurrence(event, occurrenceDate);
 	return revisedFrom(revision, moves ? anchorOf(revision) : seriesStartOf(event));
 }
 
@@ -89,7 +102,8 @@ export function revisedTail(revision: Revision): FieldsOf<"event"> {
 
 /** Ends a series just before one of its dates. One that ends by count still does. */
 export function endingBefore(event: CalendarEvent, date: Day): Partial<FieldsOf<"event">> {
-	if (event.repeatCount) return { repeatCount: Math.min(event.repeatCount, scheduleOf(event).countBefore(date)) };
+	if (event.repeatCount)
+		return { repeatCount: Math.min(event.repeatCount, scheduleOf(event).countBefore(date)) };
 	return event.repeatUntil && event.repeatUntil < date ? {} : { repeatUntil: shiftDay(date, -1) };
 }
 
@@ -104,11 +118,12 @@ export function savingScopes(revision: Revision): Scope[] {
 	const touched = touchedIn(revision);
 	if (event.rrule === "none" || !Object.values(touched).includes(true)) return [];
 
-	const hasTail = revisedTail(revision).repeatCount !== 0;
+	const anchor = anchorOf(revision);
+	const hasTail = scheduleOf(revisedTail(revision)).includes(anchor);
 	const fits: Record<Scope, boolean> = {
-		one: !touched.rule && !touched.category,
+		one: !touched.rule && !touched.category && (touched.title || touched.notes || touched.times),
 		following: hasTail,
-		all: !touched.day || !hasTail || isFirstOccurrence(event, occurrenceDate),
+		all: !touched.day || (hasTail && isFirstOccurrence(event, occurrenceDate)),
 	};
 	return deletionScopes(event, occurrenceDate).filter((scope) => fits[scope]);
 }

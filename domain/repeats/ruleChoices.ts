@@ -43,5 +43,7 @@ export interface UpcomingDate {
 
 export function upcomingDates(start: Day, rule: RepeatRule, most: number): UpcomingDate[] {
 	const aimed = repeatsByDate(rule) ? aimedDay(start, rule) : 0;
-	return new Schedule(start, rule).next(start, most).map((day) => ({ day, clamped: dayOfMonth(day) < aimed }));
+	return new Schedule(start, rule)
+		.next(start, most)
+		.map((day) => ({ day, clamped: dayOfMonth(day) < aimed }));
 }

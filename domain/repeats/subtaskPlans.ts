@@ -21,7 +21,11 @@ interface SubtaskLists {
 	edited: readonly SubtaskDraft[];
 }
 
-function setTick(source: RecordSource, { id, done }: SubtaskDraft, { repeats, date, now }: TickTarget): Change[] {
+function setTick(
+	source: RecordSource,
+	{ id, done }: SubtaskDraft,
+	{ repeats, date, now }: TickTarget,
+): Change[] {
 	const stored = repeats
 		? latestCompletion(source.childrenOf("subtaskCompletion", id), date)
 		: source.get("subtask", id);
@@ -49,7 +53,10 @@ export function saveSubtasks(
 			...(was ? changedFields("subtask", was, { title }) : { eventId: target.eventId, title }),
 			...(reordered && { sortOrder }),
 		};
-		return [{ kind: "subtask", id, fields }, ...(ticksMove || done !== was?.done ? setTick(source, subtask, target) : [])];
+		return [
+			{ kind: "subtask", id, fields },
+			...(ticksMove || done !== was?.done ? setTick(source, subtask, target) : []),
+		];
 	});
 	return [...removals, ...saves];
 }
@@ -74,7 +81,9 @@ export function copySubtasks(
 			.filter(({ date }) => date > split.date && date !== target.date);
 		const laterTicks = Array.from(groupBy(later, ({ date }) => date)).flatMap(([date, entries]): Change[] => {
 			const { done: ticked, completedAt } = latestCompletion(entries, date) ?? {};
-			return ticked ? [{ kind: "subtaskCompletion", id: newId(), fields: { subtaskId, date, completedAt } }] : [];
+			return ticked
+				? [{ kind: "subtaskCompletion", id: newId(), fields: { subtaskId, date, completedAt } }]
+				: [];
 		});
 		return [
 			{ kind: "subtask", id: subtaskId, fields: { eventId: target.eventId, title, sortOrder } },

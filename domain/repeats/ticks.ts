@@ -15,7 +15,10 @@ export interface Tick {
 }
 
 /** The entry that stands for a day, among one to-do's or one subtask's completions. */
-export function latestCompletion<Entry extends Completion>(entries: readonly Entry[], date: Day): Entry | undefined {
+export function latestCompletion<Entry extends Completion>(
+	entries: readonly Entry[],
+	date: Day,
+): Entry | undefined {
 	return entries
 		.filter((entry) => entry.date === date)
 		.sort((a, b) => compareCodes(b.completedAt, a.completedAt) || compareCodes(b.id, a.id))[0];
@@ -28,7 +31,9 @@ export function isSubtaskDone(
 	completions: readonly SubtaskCompletion[],
 	occurrenceDate: Day,
 ): boolean {
-	return event.rrule === "none" ? subtask.done : (latestCompletion(completions, occurrenceDate)?.done ?? false);
+	return event.rrule === "none"
+		? subtask.done
+		: (latestCompletion(completions, occurrenceDate)?.done ?? false);
 }
 
 /** A new entry always comes after the one that it overrules, even if that came from a faster clock. */
@@ -37,7 +42,11 @@ function nextEntry(
 	{ date, done, now }: Tick,
 ): Pick<Completion, "date" | "done" | "completedAt"> {
 	const latest = latestCompletion(entries, date);
-	return { date, done, completedAt: toTimestamp(Math.max(now, latest ? Date.parse(latest.completedAt) + 1 : 0)) };
+	return {
+		date,
+		done,
+		completedAt: toTimestamp(Math.max(now, latest ? Date.parse(latest.completedAt) + 1 : 0)),
+	};
 }
 
 export function todoTick(source: RecordSource, todoId: string, tick: Tick): Change {

@@ -38,7 +38,8 @@ export function reviseTodo(source: RecordSource, todo: Todo, opened: TodoDraft, 
 	const wording = changedFields("todo", opened, { title, note, categoryId });
 	const ended: Change = { kind: "todo", id, fields: { ...wording, repeatUntil } };
 
-	const movedOneOff = edited.repeat === "none" && !todoSchedule({ ...todo, repeatUntil }).includes(edited.date);
+	const movedOneOff =
+		edited.repeat === "none" && !todoSchedule({ ...todo, repeatUntil }).includes(edited.date);
 	const [date] = movedOneOff ? [edited.date] : todoSchedule(edited).next(shiftDay(repeatUntil, 1), 1);
 	return date ? [ended, { kind: "todo", id: newId(), fields: { ...todo, ...touched, date } }] : [ended];
 }

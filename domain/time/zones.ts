@@ -31,7 +31,8 @@ export function isTimeZone(name: string): boolean {
 }
 
 /** What a clock in the zone reads at an instant, in milliseconds since it read 1970-01-01 00:00. */
-export const toWallClock = (instant: number, timeZone: string): number => instant + offsetAt(timeZone, instant);
+export const toWallClock = (instant: number, timeZone: string): number =>
+	instant + offsetAt(timeZone, instant);
 
 /** A reading that a clock change skips moves forward by the gap; one that happens twice takes the first. */
 export function fromWallClock(wallClock: number, timeZone: string): number {

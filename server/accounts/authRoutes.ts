@@ -1,4 +1,10 @@
-import { loginSchema, recoverySchema, refreshSchema, registrationSchema, socialLoginSchema } from "@dayjar/domain";
+import {
+	loginSchema,
+	recoverySchema,
+	refreshSchema,
+	registrationSchema,
+	socialLoginSchema,
+} from "@dayjar/domain";
 import type { Context, Server } from "../context";
 import { Refused } from "../errors";
 import { userOfIdentity } from "./identity";

@@ -5,7 +5,8 @@ import type { Draft } from "../sync/Draft";
 import { writeRecords } from "../sync/writeRecords";
 
 async function eraseWithChildren(draft: Draft, roots: RecordKey[]): Promise<void> {
-	for (const { kind, id } of [...roots, ...(await draft.loadDescendants(roots))]) draft.set(kind, id, undefined);
+	for (const { kind, id } of [...roots, ...(await draft.loadDescendants(roots))])
+		draft.set(kind, id, undefined);
 }
 
 async function leaveCategory(draft: Draft, userId: string, category: Category): Promise<void> {
@@ -44,7 +45,9 @@ async function removeName(draft: Draft, userId: string): Promise<void> {
 /** Erases what was the user's alone. What they shared stays with the others, without their name. */
 export function deleteAccount(context: Context, userId: string): Promise<void> {
 	return writeRecords(context, [userId], async (draft) => {
-		const categoryIds = (await draft.load("membership", "userId", [userId])).map(({ categoryId }) => categoryId);
+		const categoryIds = (await draft.load("membership", "userId", [userId])).map(
+			({ categoryId }) => categoryId,
+		);
 		await draft.load("membership", "categoryId", categoryIds);
 		for (const category of await draft.load("category", "id", categoryIds)) {
 			await leaveCategory(draft, userId, category);

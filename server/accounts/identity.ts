@@ -1,4 +1,9 @@
-import { IDENTITY_PROVIDERS, type IdentityProvider, type Language, type socialLoginSchema } from "@dayjar/domain";
+import {
+	IDENTITY_PROVIDERS,
+	type IdentityProvider,
+	type Language,
+	type socialLoginSchema,
+} from "@dayjar/domain";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import type { z } from "zod";
 import { sha256 } from "../codes";
@@ -57,7 +62,8 @@ async function verifySubject({ issuers, now }: Context, login: SocialLogin): Pro
 
 	// The token holds only the nonce's hash, so someone who has just the token cannot use it.
 	const usesNonce = login.provider === "apple" || Boolean(payload.nonce ?? login.nonce);
-	if (usesNonce && (!login.nonce || payload.nonce !== sha256(login.nonce))) throw new Refused("identityRefused");
+	if (usesNonce && (!login.nonce || payload.nonce !== sha256(login.nonce)))
+		throw new Refused("identityRefused");
 	return payload.sub;
 }
 

@@ -1,4 +1,12 @@
-import { applyEdit, newId, toTimestamp, type Change, type FieldsOf, type NewUser, type User } from "@dayjar/domain";
+import {
+	applyEdit,
+	newId,
+	toTimestamp,
+	type Change,
+	type FieldsOf,
+	type NewUser,
+	type User,
+} from "@dayjar/domain";
 import type { Context } from "../context";
 import { Refused } from "../errors";
 import type { Account } from "../store/Store";
@@ -27,7 +35,8 @@ export function createUser(
 	const id = newId();
 	const createdAt = toTimestamp(now());
 	return store.transaction(async (tables) => {
-		if (!(await tables.accounts.create({ id, ...credentials, recoveryHash: null, createdAt }))) return undefined;
+		if (!(await tables.accounts.create({ id, ...credentials, recoveryHash: null, createdAt })))
+			return undefined;
 
 		const draft = new Draft(tables, now());
 		for (const change of firstRecords(id, user)) {
@@ -53,7 +62,11 @@ export function describeUser({ store }: Context, id: string): Promise<User> {
 	});
 }
 
-export function updateProfile(context: Context, userId: string, fields: Partial<FieldsOf<"profile">>): Promise<void> {
+export function updateProfile(
+	context: Context,
+	userId: string,
+	fields: Partial<FieldsOf<"profile">>,
+): Promise<void> {
 	return writeRecords(context, [userId], async (draft) => {
 		await draft.load("profile", "id", [userId]);
 		draft.overrule("profile", userId, fields);

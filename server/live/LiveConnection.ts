@@ -60,7 +60,8 @@ export class LiveConnection {
 	private async sendNews({ feeds }: Tables): Promise<void> {
 		const { userId } = this.caller;
 		const most = LIMITS.changesPerSocketBurst;
-		const entries = this.position === undefined ? undefined : await feeds.read(userId, this.position, most + 1);
+		const entries =
+			this.position === undefined ? undefined : await feeds.read(userId, this.position, most + 1);
 
 		if (!entries || entries.length > most) {
 			this.position = (await feeds.head(userId))?.head ?? 0;

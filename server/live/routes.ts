@@ -21,7 +21,8 @@ function tokenIn(greeting: Buffer): string {
 
 export async function liveRoutes(server: Server, context: Context): Promise<void> {
 	const byUser = new Map<string, Set<LiveConnection>>();
-	const everyConnection = (): LiveConnection[] => [...byUser.values()].flatMap((connections) => [...connections]);
+	const everyConnection = (): LiveConnection[] =>
+		[...byUser.values()].flatMap((connections) => [...connections]);
 
 	function closeAfter(socket: WebSocket, delay: number): NodeJS.Timeout {
 		const timer = setTimeout(() => socket.close(LIVE_UNAUTHORIZED), delay);
@@ -58,7 +59,10 @@ export async function liveRoutes(server: Server, context: Context): Promise<void
 		onSignal: (topic, userId) => byUser.get(userId)?.forEach((connection) => connection.wake(topic)),
 		onResume: () => everyConnection().forEach((connection) => connection.wake("sessions", "feed")),
 	});
-	const heartbeat = setInterval(() => everyConnection().forEach((connection) => connection.beat()), HEARTBEAT_MS);
+	const heartbeat = setInterval(
+		() => everyConnection().forEach((connection) => connection.beat()),
+		HEARTBEAT_MS,
+	);
 
 	server.addHook("onClose", async () => {
 		clearInterval(heartbeat);

@@ -7,7 +7,8 @@ import type { Verdict } from "../sync/push";
 function newsIn(published: Draft, verdicts: Verdict[]): RecordKey[] {
 	const changed = new Map<string, RecordKey>();
 	for (const key of verdicts) {
-		if (typeof key === "string" || !published.get("category", categoryIdOf(published, key) ?? "")?.isShared) continue;
+		if (typeof key === "string" || !published.get("category", categoryIdOf(published, key) ?? "")?.isShared)
+			continue;
 		const { kind, id } = key;
 		if (published.get(kind, id)?.version !== published.stored.get(kind, id)?.version) {
 			changed.set(keyText(key), { kind, id });
@@ -27,11 +28,15 @@ export async function announceEdits(
 	actorId: string,
 	verdicts: Verdict[],
 ): Promise<void> {
-	for (const [categoryId, news] of groupBy(newsIn(published, verdicts), (key) => categoryIdOf(published, key))) {
+	for (const [categoryId, news] of groupBy(newsIn(published, verdicts), (key) =>
+		categoryIdOf(published, key),
+	)) {
 		const latest = news.at(-1);
 		if (!categoryId || !latest) continue;
 
-		const others = [...audienceOf(published, { kind: "category", id: categoryId })].filter((id) => id !== actorId);
+		const others = [...audienceOf(published, { kind: "category", id: categoryId })].filter(
+			(id) => id !== actorId,
+		);
 		for (const session of await store.run(({ sessions }) => sessions.wantingNotices(others))) {
 			await notifier.notify(session.id, { ...latest, categoryId, actorId, count: news.length });
 		}

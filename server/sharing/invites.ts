@@ -1,4 +1,11 @@
-import { HOUR_MS, INVITE_CODE_LENGTH, INVITE_HOURS, LIMITS, toTimestamp, type InviteReply } from "@dayjar/domain";
+import {
+	HOUR_MS,
+	INVITE_CODE_LENGTH,
+	INVITE_HOURS,
+	LIMITS,
+	toTimestamp,
+	type InviteReply,
+} from "@dayjar/domain";
 import { randomCode } from "../codes";
 import type { Context } from "../context";
 import { Refused } from "../errors";
@@ -13,7 +20,9 @@ export async function createInvite(draft: Draft, userId: string, categoryId: str
 	const expiresAt = toTimestamp(draft.now + INVITE_HOURS * HOUR_MS);
 	let code: string;
 	do code = randomCode(INVITE_CODE_LENGTH);
-	while (!(await draft.tables.invites.create({ code, categoryId, createdBy: userId, expiresAt, usedBy: null })));
+	while (
+		!(await draft.tables.invites.create({ code, categoryId, createdBy: userId, expiresAt, usedBy: null }))
+	);
 	return { code, expiresAt };
 }
 

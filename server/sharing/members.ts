@@ -14,7 +14,8 @@ import type { Draft } from "../sync/Draft";
 export async function loadCategory(draft: Draft, userId: string, id: string): Promise<Category> {
 	await draft.loadLineage([{ kind: "category", id }]);
 	const category = draft.get("category", id);
-	if (!category || category.deleted || !canSee(draft, userId, { kind: "category", id })) throw new Refused("notFound");
+	if (!category || category.deleted || !canSee(draft, userId, { kind: "category", id }))
+		throw new Refused("notFound");
 	return category;
 }
 
@@ -75,7 +76,12 @@ export async function dropMember(draft: Draft, categoryId: string, userId: strin
 }
 
 /** The owner removes a member, or a member leaves. */
-export async function removeMember(draft: Draft, callerId: string, categoryId: string, userId: string): Promise<void> {
+export async function removeMember(
+	draft: Draft,
+	callerId: string,
+	categoryId: string,
+	userId: string,
+): Promise<void> {
 	const { ownerId } = await loadCategory(draft, callerId, categoryId);
 	if (callerId !== ownerId && callerId !== userId) throw new Refused("ownerOnly");
 	if (userId === ownerId) throw new Refused("ownerCannotLeave");

@@ -20,8 +20,12 @@ export function sharingRoutes(server: Server, context: Context): void {
 		})),
 	);
 
-	server.delete("/categories/:id/members/:userId", ofMember, async ({ caller: { userId }, params }, reply) => {
-		await writeRecords(context, [userId], (draft) => removeMember(draft, userId, params.id, params.userId));
-		return reply.status(204).send();
-	});
+	server.delete(
+		"/categories/:id/members/:userId",
+		ofMember,
+		async ({ caller: { userId }, params }, reply) => {
+			await writeRecords(context, [userId], (draft) => removeMember(draft, userId, params.id, params.userId));
+			return reply.status(204).send();
+		},
+	);
 }

@@ -48,7 +48,9 @@ async function labelSharedMoney(draft: Draft): Promise<void> {
 		...(await draft.load("moneyRecord", "budgetCategoryId", renamed)),
 	].filter(({ categoryId, budgetName }) => categoryId ?? budgetName);
 
-	await draft.load("budgetCategory", "id", [...new Set(records.map(({ budgetCategoryId }) => budgetCategoryId))]);
+	await draft.load("budgetCategory", "id", [
+		...new Set(records.map(({ budgetCategoryId }) => budgetCategoryId)),
+	]);
 	for (const { id, categoryId, budgetCategoryId } of records) {
 		const budget = categoryId ? draft.get("budgetCategory", budgetCategoryId) : undefined;
 		draft.derive("moneyRecord", id, { budgetName: budget?.name ?? null, budgetIcon: budget?.icon ?? null });
@@ -63,7 +65,9 @@ async function mirrorLatestLimits(draft: Draft): Promise<void> {
 			.childrenOf("budgetLimit", id)
 			.filter(isLive)
 			.sort((a, b) => compareCodes(b.month, a.month) || compareCodes(b.updatedAt, a.updatedAt));
-		const mirrored = latest ? { monthlyLimit: latest.amount, currency: latest.currency } : { monthlyLimit: null };
+		const mirrored = latest
+			? { monthlyLimit: latest.amount, currency: latest.currency }
+			: { monthlyLimit: null };
 		draft.derive("budgetCategory", id, mirrored);
 	}
 }
@@ -76,7 +80,8 @@ async function settleGoalStatuses(draft: Draft): Promise<void> {
 	await draft.load("contribution", "goalId", [...goalIds]);
 	for (const id of goalIds) {
 		const goal = draft.get("goal", id);
-		if (goal) draft.derive("goal", id, { status: goalStatus(goal, savedIn(draft.childrenOf("contribution", id))) });
+		if (goal)
+			draft.derive("goal", id, { status: goalStatus(goal, savedIn(draft.childrenOf("contribution", id))) });
 	}
 }
 

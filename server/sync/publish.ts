@@ -27,7 +27,9 @@ function changesAudience(draft: Draft, key: RecordKey): boolean {
 
 /** Unchanged records that someone gains or loses, because a parent moved or a member came or went. */
 async function carriedAlong(draft: Draft, changed: RecordKey[]): Promise<RecordKey[]> {
-	const categoryIds = new Set(changed.filter(({ kind }) => kind === "membership").map((key) => filedIn(draft, key)));
+	const categoryIds = new Set(
+		changed.filter(({ kind }) => kind === "membership").map((key) => filedIn(draft, key)),
+	);
 	const categories = [...categoryIds].flatMap((id): RecordKey[] => (id ? [{ kind: "category", id }] : []));
 	const roots = [...categories, ...changed].filter((key) => changesAudience(draft, key));
 	if (roots.length === 0) return [];
@@ -48,10 +50,12 @@ function deliveriesOf(draft: Draft, key: RecordKey, changed: boolean): Delivery[
 
 	const deliveries: Delivery[] = [];
 	for (const userId of after) {
-		if (changed || !before.has(userId)) deliveries.push({ userId, kind, id, categoryId: categoryIdOf(draft, key), json });
+		if (changed || !before.has(userId))
+			deliveries.push({ userId, kind, id, categoryId: categoryIdOf(draft, key), json });
 	}
 	for (const userId of before) {
-		if (!after.has(userId)) deliveries.push({ userId, kind, id, categoryId: categoryIdOf(draft.stored, key), json: null });
+		if (!after.has(userId))
+			deliveries.push({ userId, kind, id, categoryId: categoryIdOf(draft.stored, key), json: null });
 	}
 	return deliveries;
 }

@@ -26,7 +26,8 @@ export function pull({ store, now }: Context, userId: string, since: string | un
 		if (!feed) throw new Refused("unauthorized");
 
 		const after = positionOf(since, feed);
-		const page = after < feed.head ? fittingOnePage(await feeds.read(userId, after, LIMITS.changesPerPage)) : [];
+		const page =
+			after < feed.head ? fittingOnePage(await feeds.read(userId, after, LIMITS.changesPerPage)) : [];
 		const position = page.at(-1)?.position ?? after;
 		const reply: Omit<PullReply, "changes"> = {
 			cursor: `${feed.epoch}.${position}`,

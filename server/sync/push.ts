@@ -71,7 +71,11 @@ function applyGroup(draft: Draft, userId: string, edits: (Edit | undefined)[]): 
 
 		// A device stamps its next edit after `updatedAt`, so that must keep up even when no value changes.
 		const { updatedAt } = settled.edit;
-		trial.set(kind, id, updatedAt > outcome.after.updatedAt ? { ...outcome.after, updatedAt } : outcome.after);
+		trial.set(
+			kind,
+			id,
+			updatedAt > outcome.after.updatedAt ? { ...outcome.after, updatedAt } : outcome.after,
+		);
 		stamps.set(keyText(sent), settled.stamps);
 	}
 
@@ -90,7 +94,11 @@ function groupOf(raw: unknown): string | undefined {
 
 /** Judges each edit on its own, so that one bad edit never fails its batch. */
 export async function applyPush(draft: Draft, userId: string, sent: readonly unknown[]): Promise<Verdict[]> {
-	const items = sent.map((raw, index) => ({ index, group: groupOf(raw), edit: editSchema.safeParse(raw).data }));
+	const items = sent.map((raw, index) => ({
+		index,
+		group: groupOf(raw),
+		edit: editSchema.safeParse(raw).data,
+	}));
 	await loadForRules(
 		draft,
 		userId,

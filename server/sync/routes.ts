@@ -9,7 +9,10 @@ import { applyPush, type Verdict } from "./push";
 import { writeRecords } from "./writeRecords";
 
 const pullOptions = { schema: { querystring: z.object({ since: z.string().optional() }) } };
-const pushOptions = { schema: { body: z.object({ edits: z.array(z.unknown()) }) }, bodyLimit: LIMITS.pushBytes };
+const pushOptions = {
+	schema: { body: z.object({ edits: z.array(z.unknown()) }) },
+	bodyLimit: LIMITS.pushBytes,
+};
 
 function resultOf(published: Draft, verdict: Verdict): EditResult {
 	if (typeof verdict === "string") return { status: "rejected", reason: verdict };
@@ -22,20 +25,27 @@ export function syncRoutes(server: Server, context: Context): void {
 		reply.type("application/json").send(await pull(context, caller.userId, query.since)),
 	);
 
-	server.post("/sync", pushOptions, async ({ caller: { userId }, body: { edits }, log }): Promise<PushReply> => {
-		if (edits.length > LIMITS.editsPerPush) {
-			throw new Refused("tooManyEdits", { message: `A push holds at most ${LIMITS.editsPerPush} edits.` });
-		}
+	server.post(
+		"/sync",
+		pushOptions,
+		async ({ caller: { userId }, body: { edits }, log }): Promise<PushReply> => {
+			if (edits.length > LIMITS.editsPerPush) {
+				throw new Refused("tooManyEdits", { message: `A push holds at most ${LIMITS.editsPerPush} edits.` });
+			}
 
-		const { draft, verdicts } = await writeRecords(context, [userId], async (draft) => ({
-			draft,
-			verdicts: await applyPush(draft, userId, edits),
-		}));
+			const { draft, verdicts } = await writeRecords(context, [userId], async (draft) => ({
+				draft,
+				verdicts: await applyPush(draft, userId, edits),
+			}));
 
-		// The edits are safe by now, so a notice that fails must not make the device send them again.
-		await announceEdits(context, draft, userId, verdicts).catch((error: unknown) => {
-			log.error({ err: error }, "notices failed");
-		});
-		return { results: verdicts.map((verdict) => resultOf(draft, verdict)), serverTime: toTimestamp(context.now()) };
-	});
+			// The edits are safe by now, so a notice that fails must not make the device send them again.
+			await announceEdits(context, draft, userId, verdicts).catch((error: unknown) => {
+				log.error({ err: error }, "notices failed");
+			});
+			return {
+				results: verdicts.map((verdict) => resultOf(draft, verdict)),
+				serverTime: toTimestamp(context.now()),
+			};
+		},
+	);
 }

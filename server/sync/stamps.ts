@@ -1,5 +1,13 @@
 import { inspect } from "node:util";
-import { changedNames, isDerivedId, pickFields, toTimestamp, traitsOf, type Edit, type Kind } from "@dayjar/domain";
+import {
+	changedNames,
+	isDerivedId,
+	pickFields,
+	toTimestamp,
+	traitsOf,
+	type Edit,
+	type Kind,
+} from "@dayjar/domain";
 import { sha256 } from "../codes";
 import type { Stamps } from "../store/Store";
 
@@ -46,7 +54,9 @@ export function settleConflicts(edit: Edit, stored: Stamps | undefined, latest: 
 		return { edit: { kind, id, fields: {}, updatedAt: toTimestamp(0) }, stamps: stored };
 	}
 	const lowered =
-		claimed > time ? { lowered: [...(stored?.lowered ?? []), fingerprint(edit)].slice(-REMEMBERED_FINGERPRINTS) } : {};
+		claimed > time
+			? { lowered: [...(stored?.lowered ?? []), fingerprint(edit)].slice(-REMEMBERED_FINGERPRINTS) }
+			: {};
 
 	// Two devices can both create a record with a derived id, so there its unsent defaults must not win anything.
 	if (!stored && !isDerivedId(id)) {

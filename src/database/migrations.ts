@@ -44,6 +44,8 @@ export async function migrate(connection: SqlConnection): Promise<void> {
 
 	for (const [index, migration] of MIGRATIONS.entries()) {
 		if (index < applied) continue;
-		await connection.withTransactionAsync(() => connection.execAsync(`${migration}; pragma user_version = ${index + 1}`));
+		await connection.withTransactionAsync(() =>
+			connection.execAsync(`${migration}; pragma user_version = ${index + 1}`),
+		);
 	}
 }

@@ -2,7 +2,9 @@ import type { UnsentEdit } from "@dayjar/domain";
 import type { AccountSql } from "./Database";
 
 export async function readUnsentEdits(sql: AccountSql): Promise<UnsentEdit[]> {
-	const rows = await sql.all<{ json: string }>("select json from unsent_edits where account = ?1 order by key");
+	const rows = await sql.all<{ json: string }>(
+		"select json from unsent_edits where account = ?1 order by key",
+	);
 	return rows.map(({ json }) => JSON.parse(json) as UnsentEdit);
 }
 

@@ -40,9 +40,7 @@ export class Device {
 	}
 
 	/** Erases the user's data from the device, unsent edits included, and revokes the session. */
-	async signOut(): Promise<void> {
-		const { session } = this;
-		if (!session) return;
+	async signOut(session: Session): Promise<void> {
 		await this.credentials.unrevoked.write(session.keeper.tokens.refreshToken);
 		await this.leave(session);
 		await this.database.eraseAccount(session.user.id);

@@ -30,7 +30,11 @@ export interface Step {
 
 function laidOver(record: AnyRecord | undefined, edit: UnsentEdit): AnyRecord | undefined {
 	if (!record) return edit.creates ? edit.record : undefined;
-	return { ...record, ...edit.fields, updatedAt: edit.updatedAt > record.updatedAt ? edit.updatedAt : record.updatedAt };
+	return {
+		...record,
+		...edit.fields,
+		updatedAt: edit.updatedAt > record.updatedAt ? edit.updatedAt : record.updatedAt,
+	};
 }
 
 /**

@@ -54,7 +54,10 @@ export class SendQueue {
 
 	/** Gives the time to wait before the next try. */
 	noteFailure(retryAfterMs: number): number {
-		this.update({ failures: this.state.failures + 1, heldUntil: this.now() + Math.min(retryAfterMs, HOUR_MS) });
+		this.update({
+			failures: this.state.failures + 1,
+			heldUntil: this.now() + Math.min(retryAfterMs, HOUR_MS),
+		});
 		return Math.max(this.heldFor, backoffAfter(this.state.failures));
 	}
 

@@ -10,7 +10,8 @@ import { ServerClock } from "./ServerClock";
 import { SyncLoop } from "./SyncLoop";
 
 const keyOf = ({ key }: UnsentEdit): number => key;
-const waitingKeys = (edits: readonly UnsentEdit[]): number[] => edits.filter(({ refusal }) => !refusal).map(keyOf);
+const waitingKeys = (edits: readonly UnsentEdit[]): number[] =>
+	edits.filter(({ refusal }) => !refusal).map(keyOf);
 
 /** One signed-in user's data and the means to keep it in step with the server. */
 export interface Session {

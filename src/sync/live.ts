@@ -13,7 +13,12 @@ export interface Live {
 }
 
 /** Follows other devices' edits: over the socket while it is up, and by polling while it is not. */
-export function followLive(openSocket: () => WebSocket, keeper: TokenKeeper, ledger: Ledger, loop: SyncLoop): Live {
+export function followLive(
+	openSocket: () => WebSocket,
+	keeper: TokenKeeper,
+	ledger: Ledger,
+	loop: SyncLoop,
+): Live {
 	const arrived: LiveChange[] = [];
 	let storing = false;
 	let confirmation: ReturnType<typeof setTimeout> | undefined;

@@ -4,7 +4,11 @@ import type { SyncParts } from "./parts";
 
 type TakePage = (page: PullReply) => Promise<void>;
 
-async function forEachPage({ api, clock }: SyncParts, since: string | undefined, take: TakePage): Promise<void> {
+async function forEachPage(
+	{ api, clock }: SyncParts,
+	since: string | undefined,
+	take: TakePage,
+): Promise<void> {
 	async function fetchPage(cursor: string | undefined): Promise<PullReply> {
 		const page = await api.pull(cursor);
 		await clock.observe(page.serverTime);

@@ -31,7 +31,13 @@ function nextBatch(parts: SyncParts): UnsentEdit[] {
 	return batch;
 }
 
-const forWire = ({ kind, id, fields, updatedAt, group }: UnsentEdit): Edit => ({ kind, id, fields, updatedAt, group });
+const forWire = ({ kind, id, fields, updatedAt, group }: UnsentEdit): Edit => ({
+	kind,
+	id,
+	fields,
+	updatedAt,
+	group,
+});
 
 export async function pushWaiting(parts: SyncParts): Promise<void> {
 	for (let batch = nextBatch(parts); batch.length > 0; batch = nextBatch(parts)) {

@@ -32,7 +32,8 @@ export class Rows<Row> {
 
 	/** Without a row, deletes. */
 	set(key: string, row: Row | undefined): void {
-		const write = (value: Row | undefined): unknown => (value ? this.rows.set(key, value) : this.rows.delete(key));
+		const write = (value: Row | undefined): unknown =>
+			value ? this.rows.set(key, value) : this.rows.delete(key);
 		const previous = this.rows.get(key);
 		this.journal.undos.push(() => write(previous));
 		write(row);

@@ -1,5 +1,13 @@
 import { getOrCreate, type Kind, type Notice } from "@dayjar/domain";
-import type { Account, Attempts, FeedEntry, FeedHead, Invite, Session, StoredRecord } from "../../../server/store/Store";
+import type {
+	Account,
+	Attempts,
+	FeedEntry,
+	FeedHead,
+	Invite,
+	Session,
+	StoredRecord,
+} from "../../../server/store/Store";
 import { Journal, Rows } from "./Journal";
 
 /** A table's methods, answering at once. */

@@ -3,7 +3,13 @@ import type { AccountTable, AttemptTable, SessionTable } from "../../../server/s
 import { Rows } from "./Journal";
 import type { Immediate, Memory } from "./Memory";
 
-export const accountTable = ({ accounts, feeds, sessions, invites, journal }: Memory): Immediate<AccountTable> => ({
+export const accountTable = ({
+	accounts,
+	feeds,
+	sessions,
+	invites,
+	journal,
+}: Memory): Immediate<AccountTable> => ({
 	create(account) {
 		if (accounts.where(({ authId }) => authId === account.authId).length > 0) return false;
 		accounts.set(account.id, account);
@@ -37,11 +43,13 @@ export const sessionTable = ({ sessions, journal }: Memory): Immediate<SessionTa
 
 	exists: (id) => sessions.get(id) !== undefined,
 
-	findByToken: (hash) => sessions.where(({ tokenHash, previousHash }) => [tokenHash, previousHash].includes(hash))[0],
+	findByToken: (hash) =>
+		sessions.where(({ tokenHash, previousHash }) => [tokenHash, previousHash].includes(hash))[0],
 
 	update: (id, fields) => sessions.update(id, fields),
 
-	wantingNotices: (userIds) => sessions.where(({ userId, wantsNotices }) => wantsNotices && userIds.includes(userId)),
+	wantingNotices: (userIds) =>
+		sessions.where(({ userId, wantsNotices }) => wantsNotices && userIds.includes(userId)),
 
 	end(userId, { only, except } = {}) {
 		sessions.take((each) => each.userId === userId && each.id === (only ?? each.id) && each.id !== except);
@@ -52,7 +60,10 @@ export const sessionTable = ({ sessions, journal }: Memory): Immediate<SessionTa
 export const attemptTable = ({ attempts }: Memory): Immediate<AttemptTable> => ({
 	add(key, now, resetAt) {
 		const running = attempts.get(key);
-		const tally = running && running.resetAt > now ? { ...running, count: running.count + 1 } : { key, count: 1, resetAt };
+		const tally =
+			running && running.resetAt > now
+				? { ...running, count: running.count + 1 }
+				: { key, count: 1, resetAt };
 		attempts.set(key, tally);
 		return tally;
 	},

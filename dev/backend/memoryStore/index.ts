@@ -8,10 +8,9 @@ import { feedTable, recordTable } from "./sync";
 type Method = (...parameters: unknown[]) => unknown;
 
 function promising<Table>(table: Immediate<Table>): Table {
-	const methods = Object.entries<Method>(table as Record<string, Method>).map(([name, method]): [string, Method] => [
-		name,
-		(...parameters) => Promise.resolve(method(...parameters)),
-	]);
+	const methods = Object.entries<Method>(table as Record<string, Method>).map(
+		([name, method]): [string, Method] => [name, (...parameters) => Promise.resolve(method(...parameters))],
+	);
 	return Object.fromEntries(methods) as Table;
 }
 

@@ -31,7 +31,9 @@ export const feedTable = (memory: Memory): Immediate<FeedTable> => ({
 				.records("membership")
 				.where(({ record }) => matches(record))
 				.map(({ record }) => record);
-		const joined = new Set(memberships(({ userId }) => userIds.includes(userId)).map((own) => own.categoryId));
+		const joined = new Set(
+			memberships(({ userId }) => userIds.includes(userId)).map((own) => own.categoryId),
+		);
 		const fellows = memberships(({ categoryId }) => joined.has(categoryId)).map(({ userId }) => userId);
 
 		const heads = new Map<string, number>();

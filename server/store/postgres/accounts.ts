@@ -37,12 +37,18 @@ export const accountTable = (db: Database): AccountTable => ({
 
 export const sessionTable = (db: Database): SessionTable => ({
 	async create(session, now) {
-		await db.deleteFrom("sessions").where("userId", "=", session.userId).where("expiresAt", "<", now).execute();
+		await db
+			.deleteFrom("sessions")
+			.where("userId", "=", session.userId)
+			.where("expiresAt", "<", now)
+			.execute();
 		await db.insertInto("sessions").values(session).execute();
 	},
 
 	async exists(id) {
-		return (await db.selectFrom("sessions").select("id").where("id", "=", id).executeTakeFirst()) !== undefined;
+		return (
+			(await db.selectFrom("sessions").select("id").where("id", "=", id).executeTakeFirst()) !== undefined
+		);
 	},
 
 	findByToken: (hash) =>

@@ -40,7 +40,11 @@ export const feedTable = (db: Database): FeedTable => ({
 	},
 
 	head: (userId) =>
-		db.selectFrom("feeds").select(["head", EPOCH.as("epoch")]).where("userId", "=", userId).executeTakeFirst(),
+		db
+			.selectFrom("feeds")
+			.select(["head", EPOCH.as("epoch")])
+			.where("userId", "=", userId)
+			.executeTakeFirst(),
 
 	read: (userId, after, limit) =>
 		db

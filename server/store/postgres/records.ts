@@ -9,7 +9,9 @@ const tableOf = (kind: Kind): RawBuilder<unknown> => sql.table(`${kind.replace(/
 
 export const recordTable = (db: Database): RecordTable => ({
 	async find<K extends Kind>(kind: K, field: FieldName<K>, ids: readonly string[]) {
-		const query = sql<{ stamps: Stamps }>`select * from ${tableOf(kind)} where ${sql.ref(field)} = any(${ids})`;
+		const query = sql<{
+			stamps: Stamps;
+		}>`select * from ${tableOf(kind)} where ${sql.ref(field)} = any(${ids})`;
 		const { rows } = await query.execute(db);
 		return rows.map(({ stamps, ...record }): StoredRecord<K> => ({ record: record as RecordOf<K>, stamps }));
 	},

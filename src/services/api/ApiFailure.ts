@@ -30,5 +30,8 @@ export function toApiFailure(error: unknown): unknown {
 	if (!response) return new ApiFailure(code === AxiosError.ETIMEDOUT ? "timeout" : "unreachable");
 
 	const reason = response.data?.reason;
-	return new ApiFailure(reason && reason in API_ERRORS ? reason : "serverError", delayIn(response.headers["retry-after"]));
+	return new ApiFailure(
+		reason && reason in API_ERRORS ? reason : "serverError",
+		delayIn(response.headers["retry-after"]),
+	);
 }

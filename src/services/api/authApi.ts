@@ -13,7 +13,8 @@ export interface AuthApi {
 }
 
 export function createAuthApi(http: Http): AuthApi {
-	const post = <Reply>(path: string, data: object): Promise<Reply> => http({ method: "post", url: `/auth/${path}`, data });
+	const post = <Reply>(path: string, data: object): Promise<Reply> =>
+		http({ method: "post", url: `/auth/${path}`, data });
 	return {
 		register: (registration) => post("register", registration),
 		login: (login) => post("login", login),

@@ -1,4 +1,12 @@
-import type { Edit, InviteReply, Notice, PasswordChange, PasswordProof, PullReply, PushReply } from "@dayjar/domain";
+import type {
+	Edit,
+	InviteReply,
+	Notice,
+	PasswordChange,
+	PasswordProof,
+	PullReply,
+	PushReply,
+} from "@dayjar/domain";
 import type { Http } from "./http";
 
 /** The calls of a signed-in user. */
@@ -24,7 +32,8 @@ export const createUserApi = (http: Http): UserApi => ({
 	push: (edits) => http({ method: "post", url: "/sync", data: { edits }, timeout: SYNC_TIMEOUT_MS }),
 	createInvite: (categoryId) => http({ method: "post", url: `/categories/${categoryId}/invites`, data: {} }),
 	join: (code) => http({ method: "post", url: "/invites/join", data: { code } }),
-	removeMember: (categoryId, userId) => http({ method: "delete", url: `/categories/${categoryId}/members/${userId}` }),
+	removeMember: (categoryId, userId) =>
+		http({ method: "delete", url: `/categories/${categoryId}/members/${userId}` }),
 	changePassword: (data) => http({ method: "put", url: "/me/password", data }),
 	issueRecoveryCode: (data) => http({ method: "post", url: "/me/recovery-code", data }),
 	deleteAccount: () => http({ method: "delete", url: "/me" }),

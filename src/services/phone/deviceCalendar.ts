@@ -42,6 +42,8 @@ export const phoneCalendar: DeviceCalendar = {
 		if (calendarIds.length === 0) return [];
 		const start = new Date(Date.parse(from) - DAY_MS);
 		const end = new Date(Date.parse(to) + 2 * DAY_MS);
-		return (await Calendar.listEvents(calendarIds, start, end)).map((event) => toDeviceEvent(event, timeZone));
+		return (await Calendar.listEvents(calendarIds, start, end)).map((event) =>
+			toDeviceEvent(event, timeZone),
+		);
 	},
 };

@@ -28,7 +28,10 @@ async function askApple(nonce: string): Promise<Granted | null> {
 	}
 }
 
-async function askGoogle(nonce: string, { webClientId = "", iosClientId }: GoogleClients): Promise<Granted | null> {
+async function askGoogle(
+	nonce: string,
+	{ webClientId = "", iosClientId }: GoogleClients,
+): Promise<Granted | null> {
 	GoogleOneTapSignIn.configure({ webClientId, iosClientId, nonce });
 	await GoogleOneTapSignIn.checkPlayServices();
 	const { data } = await GoogleOneTapSignIn.presentExplicitSignIn();

@@ -4,7 +4,10 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { createHttp } from "../api/http";
 import type { Services } from "../types";
 
-type PortableServices = Pick<Services, "http" | "openSocket" | "openDatabase" | "storage" | "now" | "onNetworkChange">;
+type PortableServices = Pick<
+	Services,
+	"http" | "openSocket" | "openDatabase" | "storage" | "now" | "onNetworkChange"
+>;
 
 /** The real services that work on every platform. */
 export function portableServices(serverUrl: string): PortableServices {

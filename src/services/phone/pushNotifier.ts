@@ -27,7 +27,9 @@ export const createPhoneNotifier = (inbox: NoticeInbox): PushNotifier => ({
 	},
 
 	onReceive: (handler) =>
-		inbox.onMessage((message) => (AppState.currentState === "background" ? showAsNotification : handler)(message)),
+		inbox.onMessage((message) =>
+			(AppState.currentState === "background" ? showAsNotification : handler)(message),
+		),
 
 	onOpen(handler) {
 		function open(response: Notifications.NotificationResponse | null): void {

@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useWords } from "../i18n";
+import { layout, RADIUS, themed, TOUCH_TARGET, usePalette } from "../theme";
+import Dot from "./Dot";
+import Icon, { type IconName } from "./Icon";
+import Label from "./Label";
+import Touch from "./Touch";
+
+export interface ChipLook {
+	label: string;
+	emoji?: string;
+	icon?: IconName;
+	/** A category's colour. Without one, the accent is used. */
+	color?: string;
+	shared?: boolean;
+	disabled?: boolean;
+}
+
+interface Props extends ChipLook {
+	role?: "radio" | "checkbox" | "button";
+	chosen?: boolean;
+	onPress: () => void;
+}
+
+const TINT_ALPHA = "26";
+
+export default function Chip({
+	label,
+	emoji,
+	icon,
+	color,
+	shared,
+	chosen,
+	role = "button",
+	...touch
+}: Props): ReactElement {
+	const styles = useThemedStyles();
+	const { t } = useWords();
+	const { accent } = usePalette();
+	const tint = color ?? accent.ink;
+	return (
+		<Touch
+			{...touch}
+			role={role}
+			aria-label={shared ? t("common.sharedName", { name: label }) : label}
+			aria-checked={role === "button" ? undefined : chosen}
+			style={styles.target}
+		>
+			<View style={[styles.pill, chosen && { borderColor: tint, backgroundColor: tint + TINT_ALPHA }]}>
+				{color ? <Dot color={color} hollow={!chosen} /> : null}
+				{icon && <Icon name={icon} size={16} tone="accent" />}
+				<Label
+					size="label"
+					tone={chosen === false ? "muted" : "text"}
+					numberOfLines={1}
+					style={[layout.shrink, styles.text]}
+				>
+					{emoji ? `${emoji} ${label}` : label}
+				</Label>
+				{shared && <Icon name="people" size={14} />}
+			</View>
+		</Touch>
+	);
+}
+
+const useThemedStyles = themed(({ card, border }) => ({
+	target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center" },
+	pill: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 6,
+		paddingHorizontal: 12,
+		paddingVertical: 7,
+		borderRadius: RADIUS.pill,
+		borderWidth: 1,
+		borderColor: border,
+		backgroundColor: card,
+	},
+	text: { fontWeight: "500" },
+}));

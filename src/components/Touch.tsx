@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+
+export interface TouchProps extends Omit<PressableProps, "style"> {
+	style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped. It dims while pressed. */
+export default function Touch({ style, role = "button", ...rest }: TouchProps): ReactElement {
+	return (
+		<Pressable
+			{...rest}
+			role={role}
+			style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useWords } from "../../i18n";
+import { useAppState } from "../../store/hooks";
+import { selectCategories } from "../../store/selectors";
+import ChipChoice from "../ChipChoice";
+import Field from "./Field";
+import NewOptionChip from "./NewOptionChip";
+import { useField, type FieldBinding } from "./useField";
+
+interface Props<Values extends FieldValues> extends FieldBinding<Values> {
+	label: string;
+	/** Makes the category optional, and names the choice of none. */
+	noneLabel?: string;
+}
+
+export default function CategoryField<Values extends FieldValues>({
+	label,
+	noneLabel,
+	...binding
+}: Props<Values>): ReactElement {
+	const navigation = useNavigation();
+	const { t } = useWords();
+	const categories = useAppState(selectCategories);
+	const { value, onChange, error } = useField(binding);
+	const chosen = categories.find(({ id }) => id === value);
+	const options = categories.map(({ id, name, color, isShared }) => ({
+		value: id,
+		label: name,
+		color,
+		shared: isShared,
+	}));
+
+	return (
+		<Field
+			label={label}
+			error={error && t("errors.chooseCategory")}
+			hint={chosen?.isShared ? t("common.seenByMembers", { name: chosen.name }) : undefined}
+		>
+			<ChipChoice<string | null>
+				label={label}
+				options={noneLabel ? [{ value: null, label: noneLabel }, ...options] : options}
+				value={value}
+				onChange={onChange}
+			>
+				<NewOptionChip
+					existing={categories}
+					onCreate={(categoryId) => navigation.navigate("CategoryEditor", { categoryId })}
+					onCreated={onChange}
+				/>
+			</ChipChoice>
+		</Field>
+	);
+}

@@ -1,0 +1,57 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useAttempt } from "./useAttempt";
+import { useDiscardQuestion } from "./useQuestion";
+
+/** Resolves to `"stay"` if the user backed out of a question, or there is more to do in the editor. */
+type Conclusion = () => Promise<unknown>;
+
+export interface Editor {
+	save: () => void;
+	/** Runs the work, and closes the editor if it succeeds. */
+	conclude: (work: Conclusion) => void;
+	busy: boolean;
+	failure: string | undefined;
+}
+
+/** Saving once, keeping the input on failure, and asking before changes are thrown away. */
+export function useEditor<Input extends FieldValues, Output>(
+	form: UseFormReturn<Input, unknown, Output>,
+	onSave: (values: Output) => Promise<unknown>,
+): Editor {
+	const navigation = useNavigation();
+	const mayDiscard = useDiscardQuestion();
+	const { isDirty } = useFormState({ control: form.control });
+	const { run, busy, failure } = useAttempt();
+	const concluded = useRef(false);
+
+	usePreventRemove(isDirty, ({ data: { action } }) => {
+		if (concluded.current) navigation.dispatch(action);
+		else void mayDiscard().then((agreed) => agreed && navigation.dispatch(action));
+	});
+
+	function conclude(work: Conclusion): void {
+		if (concluded.current) return;
+		run(async () => {
+			if ((await work()) === "stay") return;
+			concluded.current = true;
+			navigation.goBack();
+		});
+	}
+
+	const save = (): void =>
+		conclude(
+			() =>
+				new Promise((resolve, reject) => {
+					form
+						.handleSubmit(
+							(values) => resolve(onSave(values)),
+							() => resolve("stay"),
+						)()
+						.catch(reject);
+				}),
+		);
+
+	return { save, conclude, busy, failure };
+}

@@ -1,0 +1,40 @@
+export default {
+	title: "Sharing",
+	onlyYou: "Only you",
+	shareNamed: "Share %{name}",
+	whatIsSeen:
+		"Members see and edit the events and to-dos in %{name}, past ones too, and any money records and goals attached to it. They see your name, and nothing else of yours.",
+	needsConnection: "Sharing and joining need a connection.",
+	createCode: "Create invite code",
+	anotherCode: "Create another code",
+	expiry: "For one person. Expires %{date} at %{time}.",
+	send: "Send",
+	cannotSend: "This device cannot send it. Copy the code instead.",
+	invitation: "Join “%{name}” on Dayjar. Open Categories, tap “Join with a code” and enter %{code}",
+	members: "Members",
+	yourself: "%{name} (you)",
+	role: {
+		owner: "Owner",
+		member: "Member",
+	},
+	remove: "Remove",
+	removeTitle: "Remove %{name}?",
+	removeMessage:
+		"Their events and to-dos stay, and their money records go with them. Open invite codes stop working.",
+	leaveCategory: "Leave category",
+	leave: "Leave",
+	leaveTitle: "Leave “%{name}”?",
+	leaveMessage:
+		"Its events and to-dos leave your calendar. You keep your money records and what you saved in its goals.",
+	joinWithCode: "Join with a code",
+	joinTitle: "Join a shared category",
+	code: "Invite code",
+	codeHint: "Six characters, from the category’s owner.",
+	join: "Join",
+	joined: "You have joined",
+	notice: {
+		updated: "%{member} updated “%{name}”",
+		deleted: "%{member} deleted “%{name}”",
+		several: { one: "%{member} made a change", other: "%{member} made %{count} changes" },
+	},
+} as const;

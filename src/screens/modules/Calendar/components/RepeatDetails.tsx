@@ -1,0 +1,59 @@
+import { monthlyChoicesFor, type Day, type RepeatRule } from "@dayjar/domain";
+import type { ReactElement } from "react";
+import ChipChoice from "../../../../components/ChipChoice";
+import Field from "../../../../components/forms/Field";
+import { useField } from "../../../../components/forms/useField";
+import { useWords } from "../../../../i18n";
+import { describeMonthlyDay } from "../describeRule";
+import type { EventForm } from "../eventForm";
+import CountInput from "./CountInput";
+import WeekdayToggles from "./WeekdayToggles";
+
+interface Props extends Pick<EventForm, "control"> {
+	frequency: Exclude<RepeatRule["rrule"], "none">;
+	start: Day;
+	rule: RepeatRule;
+	error: string | undefined;
+}
+
+export default function RepeatDetails({ control, frequency, start, rule, error }: Props): ReactElement {
+	const words = useWords();
+	const { t } = words;
+	const { ref, value: every, onChange: setEvery } = useField({ control, name: "repeatEvery" });
+	const { onChange: setWeekdays } = useField({ control, name: "repeatWeekdays" });
+	const { onChange: setMonthlyBy } = useField({ control, name: "repeatMonthlyBy" });
+	const monthlyChoices = new Set([...monthlyChoicesFor(start), rule.repeatMonthlyBy ?? "date"]);
+
+	return (
+		<>
+			<Field label={t("repeats.every")} error={error}>
+				<CountInput
+					ref={ref}
+					aria-label={t("repeats.every")}
+					unit={t(`repeats.unit.${frequency}`, { count: rule.repeatEvery ?? 1 })}
+					value={every}
+					onChangeText={setEvery}
+					invalid={error !== undefined}
+				/>
+			</Field>
+			{frequency === "weekly" && (
+				<Field label={t("repeats.on")}>
+					<WeekdayToggles start={start} rule={rule} onChange={setWeekdays} />
+				</Field>
+			)}
+			{frequency === "monthly" && (
+				<Field label={t("repeats.on")}>
+					<ChipChoice
+						label={t("repeats.on")}
+						options={Array.from(monthlyChoices, (value) => ({
+							value,
+							label: describeMonthlyDay(words, start, rule, value),
+						}))}
+						value={rule.repeatMonthlyBy}
+						onChange={setMonthlyBy}
+					/>
+				</Field>
+			)}
+		</>
+	);
+}

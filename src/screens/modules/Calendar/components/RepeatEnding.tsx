@@ -1,0 +1,52 @@
+import { shiftDay, type Day } from "@dayjar/domain";
+import type { ReactElement } from "react";
+import ChipChoice from "../../../../components/ChipChoice";
+import DayInput from "../../../../components/forms/DayInput";
+import Field from "../../../../components/forms/Field";
+import { useField } from "../../../../components/forms/useField";
+import { useWords } from "../../../../i18n";
+import type { EventForm } from "../eventForm";
+import CountInput from "./CountInput";
+
+interface Props extends Pick<EventForm, "control"> {
+	start: Day;
+	error: string | undefined;
+}
+
+const ENDINGS = ["never", "date", "count"] as const;
+const SUGGESTED_DAYS = 13 * 7;
+const SUGGESTED_COUNT = "10";
+
+export default function RepeatEnding({ control, start, error }: Props): ReactElement {
+	const { t } = useWords();
+	const { value: until, onChange: setUntil } = useField({ control, name: "repeatUntil" });
+	const { ref, value: count, onChange: setCount } = useField({ control, name: "repeatCount" });
+	const byCount = count === null ? "never" : "count";
+
+	function choose(ending: (typeof ENDINGS)[number]): void {
+		setUntil(ending === "date" ? (until ?? shiftDay(start, SUGGESTED_DAYS)) : null);
+		setCount(ending === "count" ? (count ?? SUGGESTED_COUNT) : null);
+	}
+
+	return (
+		<Field label={t("repeats.ending.label")} error={error}>
+			<ChipChoice
+				label={t("repeats.ending.label")}
+				options={ENDINGS.map((value) => ({ value, label: t(`repeats.ending.${value}`) }))}
+				value={until === null ? byCount : "date"}
+				onChange={choose}
+			/>
+			{until !== null && <DayInput label={t("repeats.lastDate")} day={until} onChange={setUntil} />}
+			{count !== null && (
+				<CountInput
+					ref={ref}
+					aria-label={t("repeats.howManyTimes")}
+					unit={t("repeats.timesInAll")}
+					value={count}
+					onChangeText={setCount}
+					invalid={error !== undefined}
+				/>
+			)}
+		</Field>
+	);
+}

@@ -1,0 +1,78 @@
+import { newId, type Category, type Day } from "@dayjar/domain";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Callout from "../../../../components/Callout";
+import Chip from "../../../../components/Chip";
+import QuickEntry from "../../../../components/forms/QuickEntry";
+import { useCommit } from "../../../../hooks/useCommit";
+import { useQuestion } from "../../../../hooks/useQuestion";
+import { useWords } from "../../../../i18n";
+import { describeFailure } from "../../../../i18n/describeFailure";
+import { useAppState } from "../../../../store/hooks";
+import { selectCategories } from "../../../../store/selectors";
+
+interface Props {
+	day: Day;
+	category: Category;
+	onCategoryChange: (categoryId: string) => void;
+}
+
+/** The chip shows where the to-do will go, so that nothing is shared by accident. */
+export default function TodoEntry({ day, category, onCategoryChange }: Props): ReactElement {
+	const { t } = useWords();
+	const { commit } = useCommit();
+	const ask = useQuestion();
+	const categories = useAppState(selectCategories);
+	const [title, setTitle] = useState("");
+	const [failure, setFailure] = useState<string>();
+
+	function add(): void {
+		if (title.trim() === "") return;
+		// Cleared at once, for the next to-do may be typed before this one is stored.
+		setTitle("");
+		setFailure(undefined);
+		commit([{ kind: "todo", id: newId(), fields: { title, date: day, categoryId: category.id } }]).catch(
+			(error: unknown) => {
+				setTitle((typedSince) => `${title} ${typedSince}`.trim());
+				setFailure(describeFailure(error, t));
+			},
+		);
+	}
+
+	async function chooseCategory(): Promise<void> {
+		const choices = categories.map(({ id, name, color, isShared }) => ({
+			value: id,
+			label: name,
+			color,
+			detail: isShared ? t("common.shared") : undefined,
+		}));
+		const chosen = await ask({ title: t("calendar.addTodosTo"), choices });
+		if (chosen) onCategoryChange(chosen);
+	}
+
+	const chip = (
+		<View style={styles.chip}>
+			<Chip
+				label={category.name}
+				color={category.color}
+				shared={category.isShared}
+				chosen
+				onPress={() => void chooseCategory()}
+			/>
+		</View>
+	);
+	return (
+		<>
+			<QuickEntry
+				placeholder={t("calendar.addTodo")}
+				value={title}
+				onChangeText={setTitle}
+				onSubmitEditing={add}
+				trailing={chip}
+			/>
+			<Callout hue="red" text={failure} />
+		</>
+	);
+}
+
+const styles = StyleSheet.create({ chip: { maxWidth: "42%" } });

@@ -1,0 +1,88 @@
+import {
+	createEvent,
+	deleteEvent,
+	deletionScopes,
+	reviseEvent,
+	revisedSeries,
+	revisedTail,
+	savingScopes,
+	seriesStartOf,
+	type CalendarEvent,
+	type Day,
+	EditRefused,
+	type EventDraft,
+	type Revision,
+	type Scope,
+} from "@dayjar/domain";
+import { useCommit } from "../../../hooks/useCommit";
+import { useConfirmation, useQuestion } from "../../../hooks/useQuestion";
+import { useWords } from "../../../i18n";
+import { useSession } from "../../../store/hooks";
+import { describeRule } from "./describeRule";
+
+interface EventEdits {
+	create: (draft: EventDraft) => Promise<unknown>;
+	revise: (opened: EventDraft, edited: EventDraft) => Promise<unknown>;
+	remove: () => Promise<unknown>;
+}
+
+/** Saves or deletes one occurrence, asking how much of the series is meant. */
+export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits {
+	const { ledger, now } = useSession();
+	const { commit } = useCommit();
+	const ask = useQuestion();
+	const confirm = useConfirmation();
+	const words = useWords();
+	const { t, dates } = words;
+
+	function currentEvent(): CalendarEvent {
+		const event = ledger.records.get("event", eventId);
+		if (!event) throw new EditRefused("noAccess");
+		return event;
+	}
+
+	function outcomeOf(revision: Revision, scope: Scope): string {
+		if (scope === "one") return dates.day(revision.edited.times.start.day);
+		const series = scope === "all" ? revisedSeries(revision) : revisedTail(revision);
+		const start = seriesStartOf(series);
+		return t("repeats.outcome", {
+			sentence: describeRule(words, start, series),
+			date: dates.day(start, "short"),
+		});
+	}
+
+	return {
+		create: (draft) => commit((records) => createEvent(records, eventId, draft, now())),
+
+		async revise(opened, edited) {
+			const revision = (): Revision => ({ event: currentEvent(), occurrenceDate, opened, edited });
+			const choices = savingScopes(revision()).map((value) => ({
+				value,
+				label: t(`repeats.scope.${value}`),
+				detail: outcomeOf(revision(), value),
+			}));
+			const scope = choices.length > 0 ? await ask({ title: t("repeats.saveTitle"), choices }) : "all";
+			if (!scope) return "stay";
+
+			const count = reviseEvent(ledger.records, revision(), scope, now()).droppedExceptions;
+			const warning = {
+				title: t("repeats.dropTitle", { count }),
+				message: t("repeats.dropMessage", { count }),
+			};
+			if (count > 0 && !(await confirm({ ...warning, action: t("repeats.saveAnyway") }))) return "stay";
+			return commit((records) => reviseEvent(records, revision(), scope, now()).changes);
+		},
+
+		async remove() {
+			const choices = deletionScopes(currentEvent(), occurrenceDate).map((value) => ({
+				value,
+				label: t(`repeats.scope.${value}`),
+				destructive: true,
+			}));
+			const scope = choices.length > 1 ? await ask({ title: t("repeats.deleteTitle"), choices }) : "all";
+			if (!scope) return "stay";
+			const announce = t("common.deleted", { name: currentEvent().title });
+			return commit((records) => deleteEvent(records, currentEvent(), occurrenceDate, scope), { announce });
+		},
+	};
+}

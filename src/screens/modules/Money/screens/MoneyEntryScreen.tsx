@@ -1,0 +1,125 @@
+import { changedFields, FIELD_SCHEMAS, type MoneyRecord } from "@dayjar/domain";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import Button from "../../../../components/Button";
+import Callout from "../../../../components/Callout";
+import ChipChoice from "../../../../components/ChipChoice";
+import AmountField from "../../../../components/forms/AmountField";
+import { amountSchema } from "../../../../components/forms/amountSchema";
+import CategoryField from "../../../../components/forms/CategoryField";
+import DayField from "../../../../components/forms/DayField";
+import SpendingCategoryField from "../../../../components/forms/SpendingCategoryField";
+import TextField from "../../../../components/forms/TextField";
+import EditorFrame from "../../../../components/frames/EditorFrame";
+import { useCommit } from "../../../../hooks/useCommit";
+import { useEditor } from "../../../../hooks/useEditor";
+import { useMemberName } from "../../../../hooks/useMemberName";
+import { useOpenedRecord } from "../../../../hooks/useOpenedRecord";
+import { useWords } from "../../../../i18n";
+import { useAppState } from "../../../../store/hooks";
+import { selectPurse, selectToday } from "../../../../store/selectors";
+import type { ScreenProps } from "../../../../types/routes";
+import { useBudgetHint } from "../useBudgetHint";
+
+const TYPES = ["expense", "income"] as const;
+const entrySchema = FIELD_SCHEMAS.moneyRecord.omit({ createdAt: true, deleted: true });
+
+export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"MoneyEntry">): ReactElement {
+	const { day, recordId, copyOf, budgetId = "" } = route.params;
+	const words = useWords();
+	const { t, money } = words;
+	const { commit } = useCommit();
+	const nameOf = useMemberName();
+	const purse = useAppState(selectPurse);
+	const today = useAppState(selectToday);
+	const { id, opened } = useOpenedRecord("moneyRecord", recordId);
+	const model = useOpenedRecord("moneyRecord", copyOf).opened ?? opened;
+	const currency = model?.currency ?? purse.currency;
+	const othersRecord = opened?.ownerId === purse.userId ? undefined : opened;
+
+	const form = useForm({
+		defaultValues: {
+			...(model ?? { type: "expense", budgetCategoryId: budgetId, categoryId: null, note: "" }),
+			currency,
+			amount: model ? money.digits(model.amount, currency) : "",
+			localDate: opened?.localDate ?? day ?? today,
+		},
+		resolver: zodResolver(entrySchema.extend({ amount: amountSchema(words, currency) })),
+	});
+	const { control } = form;
+	const [type, amount, budgetCategoryId, localDate] = useWatch({
+		control,
+		name: ["type", "amount", "budgetCategoryId", "localDate"],
+	});
+	const budgetHint = useBudgetHint({ amount, budgetCategoryId, localDate, currency }, opened);
+	const editor = useEditor(form, (fields) =>
+		commit([
+			{ kind: "moneyRecord", id, fields: changedFields("moneyRecord", opened, { ...fields, currency }) },
+		]),
+	);
+
+	function changeType(chosen: MoneyRecord["type"]): void {
+		if (chosen === type) return;
+		form.setValue("type", chosen, { shouldDirty: true });
+		form.setValue("budgetCategoryId", chosen === model?.type ? model.budgetCategoryId : "");
+	}
+
+	const remove = (): Promise<void> =>
+		commit([{ kind: "moneyRecord", id, fields: { deleted: true } }], {
+			announce: t(`money.deleted.${type}`),
+		});
+
+	return (
+		<EditorFrame
+			title={t(opened ? `money.edit.${type}` : `money.new.${type}`)}
+			editor={editor}
+			onDelete={opened && !othersRecord ? remove : undefined}
+		>
+			{othersRecord ? (
+				<Callout
+					icon="people"
+					text={t("money.othersRecord", {
+						name: nameOf(othersRecord.ownerId),
+						budget: othersRecord.budgetName ?? "",
+					})}
+				/>
+			) : (
+				<ChipChoice
+					label={t("money.type")}
+					options={TYPES.map((value) => ({ value, label: t(`money.${value}`) }))}
+					value={type}
+					onChange={changeType}
+				/>
+			)}
+			<AmountField
+				control={control}
+				name="amount"
+				label={t("common.amount")}
+				currency={currency}
+				autoFocus={!model}
+			/>
+			{!othersRecord && (
+				<SpendingCategoryField control={control} name="budgetCategoryId" type={type} hint={budgetHint} />
+			)}
+			<DayField control={control} name="localDate" />
+			<TextField control={control} name="note" label={t("common.note")} />
+			{!othersRecord && (
+				<CategoryField
+					control={control}
+					name="categoryId"
+					label={t("money.calendarCategory")}
+					noneLabel={t("common.none")}
+				/>
+			)}
+			{opened && !othersRecord && (
+				<Button
+					look="soft"
+					icon="copy-outline"
+					label={t("money.copy")}
+					onPress={() => navigation.replace("MoneyEntry", { copyOf: id })}
+				/>
+			)}
+		</EditorFrame>
+	);
+}

@@ -1,0 +1,47 @@
+import { byCurrency } from "@dayjar/domain";
+import type { ReactElement } from "react";
+import Card from "../../../../components/Card";
+import DetailFrame from "../../../../components/frames/DetailFrame";
+import IconButton from "../../../../components/IconButton";
+import TotalsRow from "../../../../components/TotalsRow";
+import { useWords } from "../../../../i18n";
+import { useAppState } from "../../../../store/hooks";
+import { selectBudgetsById } from "../../../../store/selectors";
+import type { ScreenProps } from "../../../../types/routes";
+import RecordList from "../components/RecordList";
+import { selectOwnRecords } from "../selectors";
+
+export default function MoneyRecordsScreen({ navigation, route }: ScreenProps<"MoneyRecords">): ReactElement {
+	const { month, budgetId } = route.params;
+	const { t } = useWords();
+	const budget = useAppState(selectBudgetsById).get(budgetId ?? null);
+	const own = useAppState((state) => selectOwnRecords(state, month));
+	const records = budget ? own.filter(({ budgetCategoryId }) => budgetCategoryId === budget.id) : own;
+
+	return (
+		<DetailFrame
+			title={budget ? `${budget.icon} ${budget.name}` : t("money.records")}
+			action={
+				<IconButton
+					filled
+					icon="add"
+					size={28}
+					label={t("money.newRecord")}
+					onPress={() => navigation.navigate("MoneyEntry", { budgetId })}
+				/>
+			}
+		>
+			<RecordList
+				month={month}
+				onMonthChange={(chosen) => navigation.setParams({ month: chosen })}
+				records={records}
+			>
+				{byCurrency(records).map((totals) => (
+					<Card key={totals.currency}>
+						<TotalsRow {...totals} />
+					</Card>
+				))}
+			</RecordList>
+		</DetailFrame>
+	);
+}

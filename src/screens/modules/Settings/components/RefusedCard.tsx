@@ -1,0 +1,81 @@
+import { refilableEdit, refileChanges, retryChanges, type RefusedItem } from "@dayjar/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Button from "../../../../components/Button";
+import Callout from "../../../../components/Callout";
+import Card from "../../../../components/Card";
+import Label from "../../../../components/Label";
+import { useAttempt } from "../../../../hooks/useAttempt";
+import { useCommit } from "../../../../hooks/useCommit";
+import { useConfirmation, useQuestion, type Choice } from "../../../../hooks/useQuestion";
+import { useWords } from "../../../../i18n";
+import { describeRecord } from "../../../../i18n/describeRecord";
+import { useAppState, useSession } from "../../../../store/hooks";
+import { selectCategories, selectTimeZone } from "../../../../store/selectors";
+import { layout } from "../../../../theme";
+
+export default function RefusedCard({ item }: { item: RefusedItem }): ReactElement {
+	const { t, dates, money } = useWords();
+	const { ledger, user } = useSession();
+	const { commit } = useCommit();
+	const { run, failure } = useAttempt();
+	const ask = useQuestion();
+	const confirm = useConfirmation();
+	const categories = useAppState(selectCategories);
+	const timeZone = useAppState(selectTimeZone);
+
+	const refilable = refilableEdit(item, user.id);
+	const { kind, id, refusal = "invalid" } = refilable ?? item[0];
+	const { record } = item.filter((edit) => edit.id === id).at(-1) ?? item[0];
+	const { name, day, note } = describeRecord(ledger.records, kind, record, timeZone);
+	const amount = "amount" in record && record.amount !== null && money.full(record.amount, record.currency);
+
+	async function refile(): Promise<void> {
+		const choices: Choice<string | null>[] = categories.map((each) => ({
+			value: each.id,
+			label: each.name,
+			color: each.color,
+		}));
+		if (kind === "moneyRecord" || kind === "goal")
+			choices.unshift({ value: null, label: t("sync.keepPrivate"), icon: "person-outline" });
+		const categoryId = await ask({
+			title: t("sync.refileTitle"),
+			message: choices.length === 0 ? t("sync.needsCategory") : undefined,
+			choices,
+		});
+		if (categoryId !== undefined)
+			await commit((records) => refileChanges(records, item, categoryId), { replacing: item });
+	}
+
+	async function discard(): Promise<void> {
+		if (await confirm({ title: t("sync.discardTitle"), action: t("sync.discardForGood") }))
+			await commit([], { replacing: item });
+	}
+
+	return (
+		<Card>
+			<View>
+				<Label size="heading" selectable>
+					{name ?? t(`sync.kinds.${kind}`)}
+				</Label>
+				<Label size="note" tone="muted">
+					{[t(`sync.kinds.${kind}`), day && dates.day(day), amount].filter(Boolean).join(" · ")}
+				</Label>
+			</View>
+			{note ? <Label selectable>{note}</Label> : null}
+			<Callout hue={failure ? "red" : "amber"} text={failure ?? t(`errors.refusal.${refusal}`)} />
+			<View style={layout.row}>
+				<Button look="danger" label={t("common.discard")} style={layout.fill} onPress={() => run(discard)} />
+				{refilable ? (
+					<Button label={t("sync.refile")} style={layout.fill} onPress={() => run(refile)} />
+				) : (
+					<Button
+						label={t("common.tryAgain")}
+						style={layout.fill}
+						onPress={() => run(() => commit(retryChanges(item), { replacing: item }))}
+					/>
+				)}
+			</View>
+		</Card>
+	);
+}
