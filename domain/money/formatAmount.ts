@@ -1,38 +1,41 @@
 import { getOrCreate } from "../collections";
 import { decimalsOf } from "./currencies";
 
-const STYLES = {
-	full: { style: "currency" },
-	narrow: { style: "currency", currencyDisplay: "narrowSymbol" },
-	digits: { style: "decimal" },
-} as const satisfies Record<string, Intl.NumberFormatOptions>;
+type Display = "symbol" | "narrowSymbol";
 
+const FIGURE = /\d(.*\d)?/;
 const formats = new Map<string, Intl.NumberFormat>();
 
-function format(amount: number, currency: string, locale: string, style: keyof typeof STYLES): string {
+function format(
+	amount: number,
+	currency: string,
+	locale: string,
+	currencyDisplay: Display = "symbol",
+): string {
 	const decimals = decimalsOf(currency);
 	const createFormat = (): Intl.NumberFormat =>
 		new Intl.NumberFormat(locale, {
-			...STYLES[style],
+			style: "currency",
 			currency,
+			currencyDisplay,
 			numberingSystem: "latn",
 			minimumFractionDigits: decimals,
 			maximumFractionDigits: decimals,
 		});
-	return getOrCreate(formats, `${style} ${currency} ${locale}`, createFormat).format(amount / 10 ** decimals);
+	return getOrCreate(formats, `${currencyDisplay} ${currency} ${locale}`, createFormat).format(
+		amount / 10 ** decimals,
+	);
 }
 
 /** Minor units as people read them: `$1,234.56`, or `−¥500`. */
 export const formatAmount = (amount: number, currency: string, locale: string): string =>
-	(amount < 0 ? "−" : "") + format(Math.abs(amount), currency, locale, "full");
+	(amount < 0 ? "−" : "") + format(Math.abs(amount), currency, locale);
 
-/** Minor units as an amount field holds them: `1,234.56`. */
+/** As an amount field holds it: `1,234.56`. Cut from the full form, as some locales punctuate money their own way. */
 export const formatAmountDigits = (amount: number, currency: string, locale: string): string =>
-	format(amount, currency, locale, "digits");
+	FIGURE.exec(format(amount, currency, locale))?.[0] ?? "";
 
-export const currencySign = (currency: string, locale: string, style: "full" | "narrow" = "full"): string =>
-	format(0, currency, locale, style)
-		.replace(/0([.,]0+)?/, "")
-		.trim();
+export const currencySign = (currency: string, locale: string, display?: Display): string =>
+	format(0, currency, locale, display).replace(FIGURE, "").trim();
 
-export const decimalMark = (locale: string): string => format(110, "USD", locale, "digits").charAt(1);
+export const decimalMark = (locale: string): string => formatAmountDigits(110, "USD", locale).charAt(1);

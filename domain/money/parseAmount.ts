@@ -15,6 +15,7 @@ export type AmountProblem =
 export type ParsedAmount = { ok: true; amount: number } | { ok: false; reason: AmountProblem };
 
 const UNIT_WORDS: Partial<Record<string, string>> = { JPY: "円", KRW: "원", CNY: "元", TWD: "元" };
+const LONGEST_TEXT = 64;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 const MINUS = /^\D*[-−–△▲(]|\d-$/;
 /** The digits with their separators, and the text on either side. A dot after a letter ends a unit: `kr.5`. */
@@ -34,7 +35,7 @@ const unitKey = (text: string): string =>
 		.toUpperCase();
 
 function unitsOf(currency: string, locale: string): string[] {
-	const narrow = currencySign(currency, "en", "narrow");
+	const narrow = currencySign(currency, "en", "narrowSymbol");
 	const signs = [
 		narrow,
 		currency.slice(0, 2) + narrow,
@@ -60,6 +61,7 @@ function findDecimalMark(figure: string, decimals: number, locale: string): numb
 export function parseAmount(text: string, currency: string, locale: string): ParsedAmount {
 	const typed = tidy(text);
 	if (typed === "") return refuse("empty");
+	if (typed.length > LONGEST_TEXT) return refuse(/^\d+$/.test(typed) ? "tooLarge" : "notANumber");
 
 	const [, prefix = "", figure, suffix = ""] = FIGURE.exec(typed) ?? [];
 	if (figure === undefined) return refuse("notANumber");

@@ -1,10 +1,12 @@
+import { LIMITS } from "@dayjar/domain";
 import type { Context } from "../context";
 import { Refused } from "../errors";
 import { drawConsequences } from "./consequences";
 import { Draft } from "./Draft";
 import { publish, Restart } from "./publish";
 
-const MOST_ATTEMPTS = 8;
+/** Each restart means that someone joined meanwhile, which happens only so many times. */
+const MOST_ATTEMPTS = 2 * LIMITS.membersPerCategory;
 
 /**
  * Runs `work` in a transaction and publishes what it drafted. The first user is the one acting.

@@ -6,7 +6,7 @@ import Label, { type Tone } from "./Label";
 import Touch, { type TouchProps } from "./Touch";
 
 const TONES = {
-	filled: "onInk",
+	filled: "onAccent",
 	soft: "accent",
 	outlined: "text",
 	danger: "red",
@@ -22,12 +22,12 @@ interface Props extends Omit<TouchProps, "children"> {
 
 export default function Button({ label, look = "filled", icon, busy, style, ...rest }: Props): ReactElement {
 	const styles = useThemedStyles();
-	const { onInk, muted } = usePalette();
+	const { onAccent, muted } = usePalette();
 	const tone = TONES[look];
 	return (
 		<Touch {...rest} aria-busy={busy} style={[layout.row, styles.button, styles[look], style]}>
 			{busy ? (
-				<ActivityIndicator aria-hidden color={look === "filled" ? onInk : muted} />
+				<ActivityIndicator aria-hidden color={look === "filled" ? onAccent : muted} />
 			) : (
 				icon && <Icon name={icon} tone={tone} size={look === "link" ? 18 : 20} />
 			)}
@@ -46,7 +46,7 @@ const useThemedStyles = themed(({ accent, red, border, card }) => ({
 		paddingVertical: SPACE.small,
 		borderRadius: RADIUS.card,
 	},
-	filled: { backgroundColor: accent.ink },
+	filled: { backgroundColor: accent.solid },
 	soft: { backgroundColor: accent.soft },
 	outlined: { borderWidth: 1, borderColor: border, backgroundColor: card },
 	danger: { borderWidth: 1, borderColor: red.ink },

@@ -23,7 +23,7 @@ export default function Checkbox({ label, checked, onChange, color }: Props): Re
 			style={[layout.center, styles.target]}
 		>
 			<View style={[layout.center, styles.ring, { borderColor: tint }, checked && { backgroundColor: tint }]}>
-				{checked && <Icon name="checkmark" size={16} tone="onInk" />}
+				{checked && <Icon name="checkmark" size={16} tone="onAccent" />}
 			</View>
 		</Touch>
 	);

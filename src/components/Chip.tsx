@@ -15,6 +15,8 @@ export interface ChipLook {
 	color?: string;
 	shared?: boolean;
 	disabled?: boolean;
+	/** Shares a full line with its neighbours. */
+	stretch?: boolean;
 }
 
 interface Props extends ChipLook {
@@ -32,6 +34,7 @@ export default function Chip({
 	color,
 	shared,
 	chosen,
+	stretch,
 	role = "button",
 	...touch
 }: Props): ReactElement {
@@ -45,9 +48,15 @@ export default function Chip({
 			role={role}
 			aria-label={shared ? t("common.sharedName", { name: label }) : label}
 			aria-checked={role === "button" ? undefined : chosen}
-			style={styles.target}
+			style={[styles.target, stretch && styles.stretched]}
 		>
-			<View style={[styles.pill, chosen && { borderColor: tint, backgroundColor: tint + TINT_ALPHA }]}>
+			<View
+				style={[
+					styles.pill,
+					stretch && styles.slim,
+					chosen && { borderColor: tint, backgroundColor: tint + TINT_ALPHA },
+				]}
+			>
 				{color ? <Dot color={color} hollow={!chosen} /> : null}
 				{icon && <Icon name={icon} size={16} tone="accent" />}
 				<Label
@@ -78,5 +87,7 @@ const useThemedStyles = themed(({ card, border }) => ({
 		borderColor: border,
 		backgroundColor: card,
 	},
+	stretched: { flexGrow: 1 },
+	slim: { paddingHorizontal: 6 },
 	text: { fontWeight: "500" },
 }));

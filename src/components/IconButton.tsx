@@ -23,12 +23,12 @@ export default function IconButton({
 	const styles = useThemedStyles();
 	return (
 		<Touch {...rest} aria-label={label} style={[layout.center, styles.button, filled && styles.filled]}>
-			<Icon name={icon} size={size} tone={filled ? "onInk" : tone} />
+			<Icon name={icon} size={size} tone={filled ? "onAccent" : tone} />
 		</Touch>
 	);
 }
 
 const useThemedStyles = themed(({ accent }) => ({
 	button: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADIUS.pill },
-	filled: { backgroundColor: accent.ink },
+	filled: { backgroundColor: accent.solid },
 }));

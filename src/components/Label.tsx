@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { TEXT_SIZES, themed, type HueName } from "../theme";
 
-export type Tone = HueName | "text" | "muted" | "onInk";
+export type Tone = HueName | "text" | "muted" | "onAccent";
 
 interface Props extends TextProps {
 	size?: keyof typeof TEXT_SIZES;
@@ -35,10 +35,10 @@ const sizes = StyleSheet.create({
 	centered: { textAlign: "center" },
 });
 
-const useTones = themed(({ text, muted, onInk, accent, violet, green, amber, red }) => ({
+const useTones = themed(({ text, muted, onAccent, accent, violet, green, amber, red }) => ({
 	text: { color: text },
 	muted: { color: muted },
-	onInk: { color: onInk },
+	onAccent: { color: onAccent },
 	accent: { color: accent.ink },
 	violet: { color: violet.ink },
 	green: { color: green.ink },

@@ -36,7 +36,7 @@ export interface MoneyFormats {
 }
 
 function numberLocale(language: Language, { decimalComma, region }: SystemSettings): string {
-	if (decimalComma) return "en-DE";
+	if (decimalComma) return "de";
 	return language === "en" && region === "IN" ? "en-IN" : language;
 }
 

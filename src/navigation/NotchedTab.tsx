@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withSpring, withTiming } from "react-native
 import Icon, { type IconName } from "../components/Icon";
 import Label from "../components/Label";
 import Touch from "../components/Touch";
-import { layout, RADIUS, themed, usePalette, type Accent } from "../theme";
+import { layout, RADIUS, themed, type Accent } from "../theme";
 
 export interface TabLook {
 	icon: IconName;
@@ -25,16 +25,8 @@ const RISE = 12;
 export const TAB_OVERHANG = RISE + NOTCH;
 const SPRING = { duration: 380, dampingRatio: 0.62 };
 
-export default function NotchedTab({
-	label,
-	icon,
-	activeIcon,
-	accent,
-	active,
-	onPress,
-}: Props): ReactElement {
+export default function NotchedTab({ label, icon, activeIcon, active, onPress }: Props): ReactElement {
 	const styles = useThemedStyles();
-	const { ink } = usePalette()[accent];
 	const raised = useAnimatedStyle(() => ({
 		opacity: withTiming(active ? 1 : 0, { duration: 120 }),
 		transform: [
@@ -47,13 +39,13 @@ export default function NotchedTab({
 		<Touch role="tab" aria-label={label} aria-selected={active} onPress={onPress} style={styles.tab}>
 			<Icon name={icon} size={24} />
 			<Animated.View style={[layout.center, styles.notch, raised]}>
-				<View style={[layout.center, styles.circle, { backgroundColor: ink }]}>
-					<Icon name={activeIcon} size={22} tone="onInk" />
+				<View style={[layout.center, styles.circle]}>
+					<Icon name={activeIcon} size={22} tone="onAccent" />
 				</View>
 			</Animated.View>
 			<Label
 				size="tiny"
-				tone={active ? accent : "muted"}
+				tone={active ? "accent" : "muted"}
 				strong={active}
 				numberOfLines={1}
 				maxFontSizeMultiplier={1}
@@ -64,7 +56,7 @@ export default function NotchedTab({
 	);
 }
 
-const useThemedStyles = themed(({ page }) => ({
+const useThemedStyles = themed(({ page, accent }) => ({
 	tab: { flex: 1, alignItems: "center", gap: 4, paddingTop: 11, paddingBottom: 8 },
 	notch: {
 		position: "absolute",
@@ -74,5 +66,5 @@ const useThemedStyles = themed(({ page }) => ({
 		borderRadius: RADIUS.pill,
 		backgroundColor: page,
 	},
-	circle: { width: CIRCLE, height: CIRCLE, borderRadius: RADIUS.pill },
+	circle: { width: CIRCLE, height: CIRCLE, borderRadius: RADIUS.pill, backgroundColor: accent.solid },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useWords } from "../i18n";
 import { layout, RADIUS, themed } from "../theme";
+import Accented from "../theme/Accented";
 import type { TabRoutes } from "../types/routes";
 import NotchedTab, { TAB_OVERHANG, type TabLook } from "./NotchedTab";
 
@@ -21,13 +22,14 @@ export default function NotchedTabBar({ state, navigation, insets }: BottomTabBa
 		<View style={styles.ground}>
 			<View role="tablist" style={[layout.column, styles.bar, { paddingBottom: insets.bottom }]}>
 				{(state.routeNames as (keyof TabRoutes)[]).map((name, index) => (
-					<NotchedTab
-						key={name}
-						{...TAB_LOOKS[name]}
-						label={t(`tabs.${name}`)}
-						active={index === state.index}
-						onPress={() => navigation.navigate(name)}
-					/>
+					<Accented key={name} accent={TAB_LOOKS[name].accent}>
+						<NotchedTab
+							{...TAB_LOOKS[name]}
+							label={t(`tabs.${name}`)}
+							active={index === state.index}
+							onPress={() => navigation.navigate(name)}
+						/>
+					</Accented>
 				))}
 			</View>
 		</View>

@@ -5,7 +5,8 @@ import Button from "../components/Button";
 import Mishap from "../components/frames/Mishap";
 import QuestionHost from "../components/sheets/QuestionHost";
 import { useWords } from "../i18n";
-import { PaletteContext, PALETTES, usePalette, type Accent } from "../theme";
+import type { Accent } from "../theme";
+import Accented from "../theme/Accented";
 
 /** What every screen stands in: its module's accent, a place for questions, and a way back if it throws. */
 export default function ScreenShell({
@@ -14,7 +15,6 @@ export default function ScreenShell({
 }: PropsWithChildren<{ accent: Accent }>): ReactElement {
 	const navigation = useNavigation();
 	const { t } = useWords();
-	const { scheme } = usePalette();
 
 	const wayBack = ({ resetErrorBoundary }: FallbackProps): ReactElement => (
 		<Mishap text={t("errors.screen")} onRetry={() => resetErrorBoundary()}>
@@ -25,10 +25,10 @@ export default function ScreenShell({
 	);
 
 	return (
-		<PaletteContext value={PALETTES[scheme][accent]}>
+		<Accented accent={accent}>
 			<ErrorBoundary fallbackRender={wayBack}>
 				<QuestionHost>{children}</QuestionHost>
 			</ErrorBoundary>
-		</PaletteContext>
+		</Accented>
 	);
 }

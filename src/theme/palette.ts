@@ -7,6 +7,9 @@ interface Hue {
 	soft: string;
 	/** For bars and sliders. */
 	fill: string;
+	/** The ground of a filled button, and the text on it. */
+	solid: string;
+	onSolid: string;
 }
 
 interface Neutrals {
@@ -17,12 +20,11 @@ interface Neutrals {
 	track: string;
 	text: string;
 	muted: string;
-	/** Text on a ground of `ink`. */
-	onInk: string;
 }
 
 export interface Palette extends Neutrals, Record<Accent | "red" | "accent", Hue> {
 	scheme: Scheme;
+	onAccent: string;
 }
 
 export type HueName = Accent | "red" | "accent";
@@ -35,11 +37,10 @@ const SCHEMES: Record<Scheme, Neutrals & Record<Accent | "red", Hue>> = {
 		track: "#E9E9F0",
 		text: "#1C1C1E",
 		muted: "#63636E",
-		onInk: "#FFFFFF",
-		violet: { ink: "#6741D9", soft: "#EAE4FC", fill: "#6741D9" },
-		green: { ink: "#256B29", soft: "#E1F1E2", fill: "#3B9A41" },
-		amber: { ink: "#A85200", soft: "#FFEFD9", fill: "#FF8C00" },
-		red: { ink: "#C62828", soft: "#FDEAEA", fill: "#E03B3B" },
+		violet: { ink: "#6741D9", soft: "#EAE4FC", fill: "#6741D9", solid: "#6741D9", onSolid: "#FFFFFF" },
+		green: { ink: "#256B29", soft: "#E1F1E2", fill: "#3B9A41", solid: "#256B29", onSolid: "#FFFFFF" },
+		amber: { ink: "#A85200", soft: "#FFEFD9", fill: "#FF8C00", solid: "#FFA22B", onSolid: "#3A1D00" },
+		red: { ink: "#C62828", soft: "#FDEAEA", fill: "#E03B3B", solid: "#C62828", onSolid: "#FFFFFF" },
 	},
 	dark: {
 		page: "#1E1E2E",
@@ -48,11 +49,10 @@ const SCHEMES: Record<Scheme, Neutrals & Record<Accent | "red", Hue>> = {
 		track: "#3A375C",
 		text: "#D9E0EE",
 		muted: "#A3A7C7",
-		onInk: "#1E1E2E",
-		violet: { ink: "#BD93F9", soft: "#392F5A", fill: "#BD93F9" },
-		green: { ink: "#81C784", soft: "#293D3B", fill: "#81C784" },
-		amber: { ink: "#FFB86C", soft: "#44363A", fill: "#FFB86C" },
-		red: { ink: "#FF7B7B", soft: "#452A3B", fill: "#FF7B7B" },
+		violet: { ink: "#BD93F9", soft: "#392F5A", fill: "#BD93F9", solid: "#BD93F9", onSolid: "#1E1E2E" },
+		green: { ink: "#81C784", soft: "#293D3B", fill: "#81C784", solid: "#81C784", onSolid: "#1E1E2E" },
+		amber: { ink: "#FFB86C", soft: "#44363A", fill: "#FFB86C", solid: "#FFB86C", onSolid: "#1E1E2E" },
+		red: { ink: "#FF7B7B", soft: "#452A3B", fill: "#FF7B7B", solid: "#FF7B7B", onSolid: "#1E1E2E" },
 	},
 };
 
@@ -61,6 +61,7 @@ function withEachAccent(scheme: Scheme): Record<Accent, Palette> {
 		...SCHEMES[scheme],
 		scheme,
 		accent: SCHEMES[scheme][accent],
+		onAccent: SCHEMES[scheme][accent].onSolid,
 	});
 	return { violet: accented("violet"), green: accented("green"), amber: accented("amber") };
 }

@@ -48,6 +48,7 @@ export default function RepeatDetails({ control, frequency, start, rule, error }
 						options={Array.from(monthlyChoices, (value) => ({
 							value,
 							label: describeMonthlyDay(words, start, rule, value),
+							stretch: true,
 						}))}
 						value={rule.repeatMonthlyBy}
 						onChange={setMonthlyBy}

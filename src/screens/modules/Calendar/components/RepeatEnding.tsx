@@ -32,7 +32,7 @@ export default function RepeatEnding({ control, start, error }: Props): ReactEle
 		<Field label={t("repeats.ending.label")} error={error}>
 			<ChipChoice
 				label={t("repeats.ending.label")}
-				options={ENDINGS.map((value) => ({ value, label: t(`repeats.ending.${value}`) }))}
+				options={ENDINGS.map((value) => ({ value, label: t(`repeats.ending.${value}`), stretch: true }))}
 				value={until === null ? byCount : "date"}
 				onChange={choose}
 			/>

@@ -36,7 +36,11 @@ export default function RepeatFields({ control, event, opened, occurrenceDate }:
 				control={control}
 				name="rrule"
 				label={t("repeats.repeat")}
-				options={FREQUENCIES.map((value) => ({ value, label: t(`repeats.frequency.${value}`) }))}
+				options={FREQUENCIES.map((value) => ({
+					value,
+					label: t(`repeats.frequency.${value}`),
+					stretch: true,
+				}))}
 			/>
 			{edited.rule.rrule !== "none" && (
 				<Card>

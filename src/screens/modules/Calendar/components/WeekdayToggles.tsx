@@ -39,7 +39,7 @@ export default function WeekdayToggles({ start, rule, onChange }: Props): ReactE
 						onPress={() => toggle(weekday)}
 						style={[layout.center, styles.day, on && styles.on]}
 					>
-						<Label size="caption" tone={on ? "onInk" : "text"} strong maxFontSizeMultiplier={1.15}>
+						<Label size="caption" tone={on ? "onAccent" : "text"} strong maxFontSizeMultiplier={1.15}>
 							{dates.shortWeekday(weekday)}
 						</Label>
 					</Touch>
@@ -52,5 +52,5 @@ export default function WeekdayToggles({ start, rule, onChange }: Props): ReactE
 const useThemedStyles = themed(({ track, accent }) => ({
 	week: { flexDirection: "row", gap: 3 },
 	day: { flex: 1, height: TOUCH_TARGET, borderRadius: 10, backgroundColor: track },
-	on: { backgroundColor: accent.ink },
+	on: { backgroundColor: accent.solid },
 }));

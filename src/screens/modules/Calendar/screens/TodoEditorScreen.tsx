@@ -87,7 +87,7 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 						? undefined
 						: t("repeats.todoHint", { sentence: describeRule(words, date, { rrule: repeat }) })
 				}
-				options={REPEATS.map((value) => ({ value, label: t(`repeats.frequency.${value}`) }))}
+				options={REPEATS.map((value) => ({ value, label: t(`repeats.frequency.${value}`), stretch: true }))}
 			/>
 			{repeat !== "none" && (
 				<OptionalDayField

@@ -15,8 +15,6 @@ interface Props {
 }
 
 const HEIGHT = 8;
-/** The room that the library keeps above its tallest bar. */
-const CHART_HEADROOM = 10;
 
 export default function SpendingBar({ label, text, spent, limit, monthTotal }: Props): ReactElement {
 	const styles = useThemedStyles();
@@ -44,7 +42,7 @@ export default function SpendingBar({ label, text, spent, limit, monthTotal }: P
 		>
 			{/* One upright bar, as wide as the spending: the library's horizontal mode only turns a chart on its side. */}
 			{spent > 0 && (
-				<View aria-hidden style={styles.chart}>
+				<View aria-hidden>
 					<BarChart
 						data={[{ value: 1 }]}
 						maxValue={1}
@@ -58,6 +56,7 @@ export default function SpendingBar({ label, text, spent, limit, monthTotal }: P
 						spacing={0}
 						yAxisLabelWidth={0}
 						yAxisThickness={0}
+						yAxisExtraHeight={0}
 						xAxisThickness={0}
 						xAxisLabelsHeight={0}
 						hideAxesAndRules
@@ -78,5 +77,4 @@ const useThemedStyles = themed(({ track }) => ({
 		backgroundColor: track,
 		pointerEvents: "none",
 	},
-	chart: { marginTop: -CHART_HEADROOM },
 }));

@@ -87,7 +87,7 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 			) : (
 				<ChipChoice
 					label={t("money.type")}
-					options={TYPES.map((value) => ({ value, label: t(`money.${value}`) }))}
+					options={TYPES.map((value) => ({ value, label: t(`money.${value}`), stretch: true }))}
 					value={type}
 					onChange={changeType}
 				/>

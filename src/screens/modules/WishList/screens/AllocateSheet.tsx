@@ -76,6 +76,7 @@ export default function AllocateSheet({ navigation, route }: ScreenProps<"Alloca
 				{SPLIT_NAMES.map((name) => (
 					<Chip
 						key={name}
+						stretch
 						label={t(`goals.split.${name}`)}
 						disabled={name === "byDeadline" && !goals.some(({ pace }) => pace?.dueNow)}
 						onPress={() => replace(SPLITS[name](leftover, goals))}
