@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useWords } from "../i18n";
-import { layout, RADIUS, themed, TOUCH_TARGET, usePalette } from "../theme";
+import { layout, RADIUS, themed, TOUCH_TARGET } from "../theme";
 import Dot from "./Dot";
 import Icon, { type IconName } from "./Icon";
 import Label from "./Label";
@@ -40,8 +40,7 @@ export default function Chip({
 }: Props): ReactElement {
 	const styles = useThemedStyles();
 	const { t } = useWords();
-	const { accent } = usePalette();
-	const tint = color ?? accent.ink;
+	const tint = color ? { borderColor: color, backgroundColor: color + TINT_ALPHA } : styles.accented;
 	return (
 		<Touch
 			{...touch}
@@ -50,13 +49,7 @@ export default function Chip({
 			aria-checked={role === "button" ? undefined : chosen}
 			style={[styles.target, stretch && styles.stretched]}
 		>
-			<View
-				style={[
-					styles.pill,
-					stretch && styles.slim,
-					chosen && { borderColor: tint, backgroundColor: tint + TINT_ALPHA },
-				]}
-			>
+			<View style={[styles.pill, stretch && styles.slim, chosen && tint]}>
 				{color ? <Dot color={color} hollow={!chosen} /> : null}
 				{icon && <Icon name={icon} size={16} tone="accent" />}
 				<Label
@@ -73,7 +66,7 @@ export default function Chip({
 	);
 }
 
-const useThemedStyles = themed(({ card, border }) => ({
+const useThemedStyles = themed(({ card, border, accent }) => ({
 	target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center" },
 	pill: {
 		flexDirection: "row",
@@ -88,6 +81,7 @@ const useThemedStyles = themed(({ card, border }) => ({
 		backgroundColor: card,
 	},
 	stretched: { flexGrow: 1 },
-	slim: { paddingHorizontal: 6 },
+	slim: { paddingHorizontal: 2 },
+	accented: { borderColor: accent.ink, backgroundColor: accent.soft },
 	text: { fontWeight: "500" },
 }));

@@ -27,22 +27,24 @@ export default function Row(props: RowProps): ReactElement {
 	return (
 		<Container {...touch} style={[styles.row, style]}>
 			{icon ? <Icon name={icon} size={22} tone={destructive ? "red" : "accent"} /> : leading}
-			<View style={layout.fill}>
-				<Label tone={destructive ? "red" : "text"} numberOfLines={3}>
-					{title}
-				</Label>
-				{detail ? (
-					<Label size="note" tone="muted">
-						{detail}
+			<View style={[layout.wrap, layout.fill]}>
+				<View style={styles.text}>
+					<Label tone={destructive ? "red" : "text"} numberOfLines={3}>
+						{title}
+					</Label>
+					{detail ? (
+						<Label size="note" tone="muted">
+							{detail}
+						</Label>
+					) : null}
+				</View>
+				{value ? (
+					<Label size="label" tone="muted" numberOfLines={1}>
+						{value}
 					</Label>
 				) : null}
+				{trailing}
 			</View>
-			{value ? (
-				<Label size="label" tone="muted" numberOfLines={1} style={styles.value}>
-					{value}
-				</Label>
-			) : null}
-			{trailing}
 			{leadsOn && <Icon name="chevron-forward" size={16} />}
 		</Container>
 	);
@@ -57,5 +59,6 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACE.medium,
 		paddingVertical: 10,
 	},
-	value: { maxWidth: "45%" },
+	// What trails drops to a second line rather than squeeze the text narrower than this.
+	text: { flexGrow: 1, flexBasis: 112 },
 });

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useWords } from "../i18n";
 import Label from "./Label";
 
@@ -11,8 +12,10 @@ export default function SignedAmount({ amount, currency, size }: Props): ReactEl
 	const { money } = useWords();
 	const gain = amount > 0 ? "green" : "muted";
 	return (
-		<Label size={size} tone={amount < 0 ? "red" : gain} strong>
+		<Label size={size} tone={amount < 0 ? "red" : gain} strong style={styles.whole}>
 			{money.signed(amount, currency)}
 		</Label>
 	);
 }
+
+const styles = StyleSheet.create({ whole: { flexShrink: 0 } });

@@ -17,7 +17,7 @@ interface Props extends GridDay {
 	onPress: (day: Day) => void;
 }
 
-const MOST_DOTS = 10;
+const MOST_DOTS = 12;
 /** Seven columns leave no room for more. Day Detail has the same at any text size. */
 const MOST_TEXT_SCALE = 1.15;
 
@@ -105,7 +105,7 @@ const useThemedStyles = themed(({ accent }) => ({
 		flexWrap: "wrap",
 		justifyContent: "center",
 		gap: 2,
-		maxWidth: 39,
+		maxWidth: "78%",
 		minHeight: 6,
 		marginVertical: 2,
 	},

@@ -114,7 +114,6 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		paddingLeft: 22,
 		paddingRight: SPACE.medium,
-		marginTop: -SPACE.tiny,
 		marginBottom: SPACE.tiny,
 	},
 });
