@@ -10,8 +10,8 @@ import { TEST_LOGINS } from "./logins";
 export const apiOf = (http: Http, { accessToken }: SignedIn): UserApi =>
 	createUserApi((request) => http({ ...request, headers: { Authorization: `Bearer ${accessToken}` } }));
 
-export async function pushAll(api: UserApi, changes: readonly Change[]): Promise<void> {
-	const updatedAt = toTimestamp(Date.now());
+export async function pushAll(api: UserApi, changes: readonly Change[], now = Date.now()): Promise<void> {
+	const updatedAt = toTimestamp(now);
 	const { results } = await api.push(changes.map((change) => ({ ...change, updatedAt })));
 	const refused = results.findIndex(({ status }) => status === "rejected");
 	if (refused >= 0)

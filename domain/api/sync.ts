@@ -12,7 +12,8 @@ export const editSchema: z.ZodType<Edit> = z.object({
 	updatedAt: anyTimestampValue,
 });
 
-export type EditResult = { status: "ok"; record: AnyRecord } | { status: "rejected"; reason: Refusal };
+/** The record is null if a later edit in the same push took it out of the user's sight. */
+export type EditResult = { status: "ok"; record: AnyRecord | null } | { status: "rejected"; reason: Refusal };
 
 export interface PushReply {
 	results: EditResult[];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { isCurrency } from "../money/currencies";
+import { inSupportedYears } from "../time/years";
 import { isTimeZone, toTimestamp } from "../time/zones";
 
 const VALUE_PROBLEMS = [
@@ -27,11 +28,6 @@ export const problem = (code: ValueProblem): string => code;
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const CANONICAL_TIMESTAMP = /^.{19}\.\d{3}Z$/;
-
-export function inSupportedYears(date: string): boolean {
-	const year = Number(date.slice(0, 4));
-	return year >= LIMITS.firstYear && year <= LIMITS.lastYear;
-}
 
 /** Lengths are in characters, as PostgreSQL counts them. */
 const limited = (schema: z.ZodString, length: number): z.ZodString =>

@@ -1,4 +1,4 @@
-import { LIMITS, toTimestamp, type EditResult, type PushReply } from "@dayjar/domain";
+import { canSee, LIMITS, toTimestamp, type EditResult, type PushReply } from "@dayjar/domain";
 import { z } from "zod";
 import type { Context, Server } from "../context";
 import { Refused } from "../errors";
@@ -14,10 +14,10 @@ const pushOptions = {
 	bodyLimit: LIMITS.pushBytes,
 };
 
-function resultOf(published: Draft, verdict: Verdict): EditResult {
+function resultOf(published: Draft, userId: string, verdict: Verdict): EditResult {
 	if (typeof verdict === "string") return { status: "rejected", reason: verdict };
-	const record = published.get(verdict.kind, verdict.id);
-	return record ? { status: "ok", record } : { status: "rejected", reason: "noAccess" };
+	const record = canSee(published, userId, verdict) ? published.get(verdict.kind, verdict.id) : undefined;
+	return { status: "ok", record: record ?? null };
 }
 
 export function syncRoutes(server: Server, context: Context): void {
@@ -43,7 +43,7 @@ export function syncRoutes(server: Server, context: Context): void {
 				log.error({ err: error }, "notices failed");
 			});
 			return {
-				results: verdicts.map((verdict) => resultOf(draft, verdict)),
+				results: verdicts.map((verdict) => resultOf(draft, userId, verdict)),
 				serverTime: toTimestamp(context.now()),
 			};
 		},

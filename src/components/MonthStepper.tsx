@@ -1,4 +1,4 @@
-import { inSupportedYears, shiftMonth, type Month } from "@dayjar/domain";
+import { stepMonth, type Month } from "@dayjar/domain";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useWords } from "../i18n";
@@ -18,11 +18,7 @@ export default function MonthStepper({ month, onChange }: Props): ReactElement {
 	const { t, dates } = useWords();
 	const [picking, setPicking] = useState(false);
 	const name = dates.monthAndYear(month);
-
-	function step(months: number): void {
-		const next = shiftMonth(month, months);
-		if (inSupportedYears(next)) onChange(next);
-	}
+	const step = (months: number): void => onChange(stepMonth(month, months));
 
 	return (
 		<>

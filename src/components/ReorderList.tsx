@@ -35,6 +35,7 @@ export default function ReorderList<Item extends { id: string }>({
 			rowGap={SPACE.small}
 			customHandle
 			dragActivationDelay={0}
+			dragActivationFailOffset={Infinity}
 			activeItemScale={1.02}
 			overDrag="vertical"
 			itemEntering={null}

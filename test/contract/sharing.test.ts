@@ -178,6 +178,16 @@ onEachStore((backend) => {
 		);
 	});
 
+	test("a push does not answer with a record that the same push took out of sight", async () => {
+		const { owner, member, family } = await registerCouple(backend);
+		const id = await member.add("moneyRecord", { categoryId: family });
+		const [correction] = await owner.push(
+			{ kind: "moneyRecord", id, fields: { amount: 1 } },
+			{ kind: "category", id: family, fields: { deleted: true } },
+		);
+		expect(correction).toEqual({ status: "ok", record: null });
+	});
+
 	test("deleting an account passes shared things to the earliest member and erases the rest", async () => {
 		const { owner, member, family } = await registerCouple(backend);
 		await owner.invite(await registerUser(backend), family);

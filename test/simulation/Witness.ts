@@ -50,8 +50,8 @@ export class Witness {
 	}
 
 	async notePush(userId, edits, results, now) {
-		const answered = edits.map((edit, index) => ({ ...edit, record: results[index].record }));
-		for (const edit of answered.filter(({ record }) => record)) {
+		const answered = edits.map((edit, index) => ({ ...edit, ...results[index] }));
+		for (const edit of answered.filter(({ status }) => status === "ok")) {
 			getOrCreate(this.accepted, identityOf(edit), () => ({
 				...edit,
 				time: Math.min(now, Date.parse(edit.updatedAt)),

@@ -35,9 +35,11 @@ export async function registerUser({ http, clock }: { http: Http; clock?: any },
 
 		/** Creates a record that has to be accepted, and gives its id. */
 		async add(kind, fields = {}, id = newId()) {
-			await pushAll(api, [
-				{ kind, id, fields: { ...sampleFields(kind, user.budgets.Groceries), ...fields } },
-			]);
+			await pushAll(
+				api,
+				[{ kind, id, fields: { ...sampleFields(kind, user.budgets.Groceries), ...fields } }],
+				clock?.now(),
+			);
 			return id;
 		},
 

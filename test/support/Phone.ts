@@ -102,6 +102,19 @@ export class Phone {
 		await this.page.mouse.up();
 	}
 
+	/** A list takes no drag until it has measured its rows, a moment after it appears. */
+	async reorder(name: string, y: number) {
+		const handle = this.button(this.t("common.reorder", { name }));
+		const top = async () => (await handle.boundingBox())!.y;
+		await handle.hover();
+		const start = await top();
+		await expect(async () => {
+			await this.drag(handle, { y });
+			await this.page.waitForTimeout(400);
+			expect(Math.abs((await top()) - start)).toBeGreaterThan(Math.abs(y) * 0.6);
+		}).toPass();
+	}
+
 	/** Drags a slider to a fraction of its track. The finger stays down until `release` is called. */
 	async slide(slider: Locator, fraction: number) {
 		const thumb = 20;

@@ -1,4 +1,4 @@
-import { inSupportedYears, shiftMonth, type Month } from "@dayjar/domain";
+import { shiftMonth, stepMonth, type Month } from "@dayjar/domain";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSheet } from "../../hooks/useSheet";
@@ -19,11 +19,7 @@ export default function MonthSheet({ month, onPick, onClosed }: Props): ReactEle
 	const { t, dates } = useWords();
 	const sheet = useSheet(onClosed);
 	const [january, setJanuary] = useState(`${month.slice(0, 4)}-01`);
-
-	function stepYear(years: number): void {
-		const next = shiftMonth(january, years * 12);
-		if (inSupportedYears(next)) setJanuary(next);
-	}
+	const stepYear = (years: number): void => setJanuary(stepMonth(january, years * 12));
 
 	return (
 		<Sheet control={sheet} title={t("common.chooseMonth")}>

@@ -1,9 +1,8 @@
-import { inSupportedYears, monthOf, shiftMonth, weekdayOf, type Day, type Month } from "@dayjar/domain";
-import type { ReactElement } from "react";
+import { monthOf, stepMonth, weekdayOf, type Day, type Month } from "@dayjar/domain";
+import { useCallback, type ReactElement } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 import Card from "../../../../components/Card";
 import Label from "../../../../components/Label";
 import MonthStepper from "../../../../components/MonthStepper";
@@ -12,6 +11,7 @@ import { useAppState } from "../../../../store/hooks";
 import { selectToday } from "../../../../store/selectors";
 import { layout, SPACE, themed } from "../../../../theme";
 import { selectGrid } from "../monthGrid";
+import { useSwipe } from "../useSwipe";
 import DayCell from "./DayCell";
 
 interface Props {
@@ -20,8 +20,6 @@ interface Props {
 	onOpenDay: (day: Day) => void;
 }
 
-const SWIPE_DISTANCE = 48;
-
 export default function MonthGrid({ month, onMonthChange, onOpenDay }: Props): ReactElement {
 	const styles = useThemedStyles();
 	const { dates } = useWords();
@@ -29,23 +27,9 @@ export default function MonthGrid({ month, onMonthChange, onOpenDay }: Props): R
 	const days = useAppState((state) => selectGrid(state, month));
 	const weeks = Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
 
-	function turn(months: number): void {
-		const next = shiftMonth(month, months);
-		if (inSupportedYears(next)) onMonthChange(next);
-	}
-
-	const pulled = useSharedValue(0);
-	const following = useAnimatedStyle(() => ({ transform: [{ translateX: pulled.get() }] }));
-	const swipe = Gesture.Pan()
-		.activeOffsetX([-16, 16])
-		.failOffsetY([-16, 16])
-		.onUpdate(({ translationX }) => pulled.set(translationX / 3))
-		.onEnd(({ translationX }) => {
-			if (Math.abs(translationX) < SWIPE_DISTANCE) return;
-			pulled.set(-translationX / 3);
-			scheduleOnRN(turn, -Math.sign(translationX));
-		})
-		.onFinalize(() => pulled.set(withTiming(0, { duration: 180 })));
+	const { swipe, following, isSwiping } = useSwipe((months) => onMonthChange(stepMonth(month, months)));
+	// In a browser, lifting the finger from a swipe also clicks the cell where it began.
+	const openDay = useCallback((day: Day) => isSwiping() || onOpenDay(day), [isSwiping, onOpenDay]);
 
 	return (
 		<Card flush style={styles.card}>
@@ -75,7 +59,7 @@ export default function MonthGrid({ month, onMonthChange, onOpenDay }: Props): R
 									{...cell}
 									isToday={cell.day === today}
 									inMonth={monthOf(cell.day) === month}
-									onPress={onOpenDay}
+									onPress={openDay}
 								/>
 							))}
 						</View>
