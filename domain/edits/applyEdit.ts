@@ -61,7 +61,7 @@ export function applyEdit(source: RecordSource, userId: string, edit: Edit): Out
 
 	const updatedAt = before && before.updatedAt > edit.updatedAt ? before.updatedAt : edit.updatedAt;
 	const start = before ?? { id, version: 0, ...ASSIGNED_FIELDS[kind]?.(userId) };
-	const after = { ...start, ...parsed.data, updatedAt } as WritableRecord;
+	const after = Object.assign({}, start, parsed.data, { updatedAt }) as WritableRecord;
 
 	const reason = refusalOf({ source, userId, kind, before, after, changed });
 	return reason ? { ok: false, reason } : { ok: true, before, after };

@@ -1,3 +1,4 @@
+import { sumBy } from "../collections";
 import { isDerivedId, newId } from "../ids";
 import { LIMITS } from "../limits";
 import { Overlay } from "../records/Overlay";
@@ -69,7 +70,7 @@ export function prepareEdits(
 		if (inverse) undo.push(inverse);
 	}
 
-	const bytes = group ? edits.reduce((sum, edit) => sum + editBytes(edit), 0) : 0;
+	const bytes = group ? sumBy(edits, editBytes) : 0;
 	if (group && (edits.length > LIMITS.editsPerPush || bytes > LIMITS.pushBytes))
 		throw new EditRefused("tooManyEdits");
 	return { edits, undo: undo.reverse() };

@@ -2,21 +2,40 @@ import { tzOffset } from "@date-fns/tz";
 import { getOrCreate } from "../collections";
 import { DAY_MS, MINUTE_MS, dayFromNumber, dayNumber, type Day } from "./days";
 
-const offsetsByZone = new Map<string, Map<number, number>>();
-const noOffsets = (): Map<number, number> => new Map();
-
-function lookUpOffset(timeZone: string, instant: number): number {
-	const offsets = getOrCreate(offsetsByZone, timeZone, noOffsets);
-	return getOrCreate(offsets, instant / MINUTE_MS, () =>
-		Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE_MS),
-	);
+/** A zone's offsets over one UTC day, in which its clocks change at most once. */
+interface DayOffsets {
+	before: number;
+	changesAt: number;
+	after: number;
 }
 
-/** Intl is slow, so it is asked once per day, and per instant only on a day when the clocks change. */
+const offsetsByZone = new Map<string, Map<number, DayOffsets>>();
+const noOffsets = (): Map<number, DayOffsets> => new Map();
+
+const askIntl = (timeZone: string, instant: number): number =>
+	Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE_MS);
+
+function measureDay(timeZone: string, day: number): DayOffsets {
+	let [unchangedAt, changesAt] = [day * DAY_MS, (day + 1) * DAY_MS];
+	const known = getOrCreate(offsetsByZone, timeZone, noOffsets);
+	const before = known.get(day - 1)?.after ?? askIntl(timeZone, unchangedAt);
+	const after = known.get(day + 1)?.before ?? askIntl(timeZone, changesAt);
+
+	while (before !== after && changesAt - unchangedAt > 1) {
+		const middle = Math.floor((unchangedAt + changesAt) / 2);
+		if (askIntl(timeZone, middle) === before) unchangedAt = middle;
+		else changesAt = middle;
+	}
+	const offsets = { before, changesAt, after };
+	known.set(day, offsets);
+	return offsets;
+}
+
+/** Intl is slow, above all as a phone's polyfill, so it is asked about each day only once. */
 function offsetAt(timeZone: string, instant: number): number {
-	const dayStart = Math.floor(instant / DAY_MS) * DAY_MS;
-	const offset = lookUpOffset(timeZone, dayStart);
-	return offset === lookUpOffset(timeZone, dayStart + DAY_MS) ? offset : lookUpOffset(timeZone, instant);
+	const day = Math.floor(instant / DAY_MS);
+	const { before, changesAt, after } = offsetsByZone.get(timeZone)?.get(day) ?? measureDay(timeZone, day);
+	return instant < changesAt ? before : after;
 }
 
 export function isTimeZone(name: string): boolean {

@@ -1,6 +1,7 @@
 import {
 	applyEdit,
 	editSchema,
+	FIELD_SCHEMAS,
 	fieldOf,
 	groupBy,
 	idValue,
@@ -36,7 +37,10 @@ async function loadForRules(draft: Draft, userId: string, edits: Edit[]): Promis
 	const keys: RecordKey[] = [...edits, ...edits.flatMap(linkedKeys)];
 	await draft.loadLineage(keys);
 
-	const needsCurrency = edits.some(({ kind, id, fields }) => !fields.currency && !draft.get(kind, id));
+	const needsCurrency = edits.some(
+		({ kind, id, fields }) =>
+			"currency" in FIELD_SCHEMAS[kind].shape && !fields.currency && !draft.get(kind, id),
+	);
 	if (needsCurrency) await draft.load("profile", "id", [userId]);
 
 	const idsOf = (kind: Kind): string[] => draft.stored.all(kind).map(({ id }) => id);

@@ -22,7 +22,10 @@ export class Database {
 	private constructor(private readonly connection: SqlConnection) {}
 
 	static async open(connection: SqlConnection): Promise<Database> {
-		await connection.execAsync("pragma journal_mode = wal; pragma secure_delete = on");
+		// Every record is read at launch, which large pages do in far fewer reads.
+		await connection.execAsync(
+			"pragma page_size = 32768; pragma journal_mode = wal; pragma secure_delete = on",
+		);
 		await migrate(connection);
 		return new Database(connection);
 	}

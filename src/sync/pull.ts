@@ -1,5 +1,6 @@
 import type { PullReply } from "@dayjar/domain";
 import { failedWith } from "../services/api/ApiFailure";
+import { meanwhile } from "./meanwhile";
 import type { SyncParts } from "./parts";
 
 type TakePage = (page: PullReply) => Promise<void>;
@@ -17,7 +18,7 @@ async function forEachPage(
 
 	let page = await fetchPage(since);
 	// The next page downloads while this one is stored.
-	while (page.more) [page] = await Promise.all([fetchPage(page.cursor), take(page)]);
+	while (page.more) page = await meanwhile(fetchPage(page.cursor), take(page));
 	await take(page);
 }
 

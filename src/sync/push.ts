@@ -1,34 +1,30 @@
-import { editBytes, type Edit, type UnsentEdit } from "@dayjar/domain";
+import { editBytes, groupBy, sumBy, type Edit, type UnsentEdit } from "@dayjar/domain";
+import { meanwhile } from "./meanwhile";
 import type { SyncParts } from "./parts";
 
 // Well under the server's limits, so that a push fits through a slow link and a proxy's usual 1 MB.
 const BATCH_EDITS = 1_000;
 const BATCH_BYTES = 1_000_000;
 
-function* waitingGroups({ queue, ledger }: SyncParts): Generator<UnsentEdit[]> {
-	let group: UnsentEdit[] = [];
-	for (const key of queue.keys) {
-		const edit = ledger.unsent.get(key);
-		if (!edit) continue;
-		if (group.length > 0 && (!edit.group || edit.group !== group[0]?.group)) {
-			yield group;
-			group = [];
-		}
-		group.push(edit);
-	}
-	yield group;
+function waitingGroups({ queue, ledger }: SyncParts): Iterable<UnsentEdit[]> {
+	const edits = queue.keys.flatMap((key) => ledger.unsent.get(key) ?? []);
+	return groupBy(edits, ({ group, key }) => group ?? key).values();
 }
 
 /** Groups are never split. One that is larger than a batch travels alone. */
-function nextBatch(parts: SyncParts): UnsentEdit[] {
-	const batch: UnsentEdit[] = [];
+function* waitingBatches(parts: SyncParts): Generator<UnsentEdit[]> {
+	let batch: UnsentEdit[] = [];
 	let bytes = 0;
 	for (const group of waitingGroups(parts)) {
-		for (const edit of group) bytes += editBytes(edit);
-		if (batch.length > 0 && (batch.length + group.length > BATCH_EDITS || bytes > BATCH_BYTES)) break;
+		const groupBytes = sumBy(group, editBytes);
+		if (batch.length > 0 && (batch.length + group.length > BATCH_EDITS || bytes + groupBytes > BATCH_BYTES)) {
+			yield batch;
+			[batch, bytes] = [[], 0];
+		}
 		batch.push(...group);
+		bytes += groupBytes;
 	}
-	return batch;
+	if (batch.length > 0) yield batch;
 }
 
 const forWire = ({ kind, id, fields, updatedAt, group }: UnsentEdit): Edit => ({
@@ -39,10 +35,14 @@ const forWire = ({ kind, id, fields, updatedAt, group }: UnsentEdit): Edit => ({
 	group,
 });
 
+/** Sends what waits now, in order. Each batch's answers are stored while the next batch travels. */
 export async function pushWaiting(parts: SyncParts): Promise<void> {
-	for (let batch = nextBatch(parts); batch.length > 0; batch = nextBatch(parts)) {
-		const { results, serverTime } = await parts.api.push(batch.map(forWire));
-		await parts.clock.observe(serverTime);
-		await parts.ledger.settle(batch, results);
+	const { api, clock, ledger } = parts;
+	let storeAnswers = (): Promise<void> => Promise.resolve();
+	for (const batch of waitingBatches(parts)) {
+		const { results, serverTime } = await meanwhile(api.push(batch.map(forWire)), storeAnswers());
+		await clock.observe(serverTime);
+		storeAnswers = () => ledger.settle(batch, results);
 	}
+	await storeAnswers();
 }

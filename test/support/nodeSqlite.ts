@@ -1,5 +1,8 @@
 import { Database } from "node-sqlite3-wasm";
 
+/** Kept from before any test fakes the timers. */
+const nextTurn = setImmediate;
+
 /** Real SQLite behind expo-sqlite's interface. `beforeWrite` may throw, as a full disk or a crash would. */
 export function sqlConnection(db = new Database(), beforeWrite: () => void = () => undefined) {
 	return {
@@ -10,6 +13,8 @@ export function sqlConnection(db = new Database(), beforeWrite: () => void = () 
 			return db.run(sql, parameters);
 		},
 		async withTransactionAsync(work) {
+			// The real one works on another thread, which lets the network go on meanwhile.
+			await new Promise(nextTurn);
 			db.exec("begin");
 			try {
 				await work();

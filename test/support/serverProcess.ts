@@ -1,15 +1,16 @@
-import { spawn } from "node:child_process";
+import { execSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { join } from "node:path";
 import { scripts } from "../../package.json";
 import { createHttp } from "../../src/services/api/http";
 import { TOKEN_SECRET } from "./backend";
 
+let built;
+
 /** Runs what `npm run server` runs, on a free loopback port. */
 export function spawnServer(settings) {
+	built ??= execSync("npm run preserver");
 	const child = spawn(scripts.server, {
 		shell: true,
-		cwd: join(__dirname, "../.."),
 		env: { ...process.env, TOKEN_SECRET, HOST: "127.0.0.1", PORT: "0", ...settings },
 	});
 	const server = { child, output: "", exited: once(child, "close").then(([code]) => code) };

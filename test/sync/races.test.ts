@@ -39,7 +39,7 @@ test("an edit made while its record is being pushed is kept, and sent next", asy
 		return reply;
 	};
 
-	await syncInTurn(a, b);
+	await syncInTurn(a, a, b);
 	expect([...new Set(titlesShown), eventOn(b).title]).toEqual(["Second", "Second"]);
 });
 

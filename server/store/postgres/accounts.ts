@@ -1,7 +1,6 @@
 import { sql } from "kysely";
-import type { AccountTable, AttemptTable, SessionTable } from "../Store";
+import type { AccountTable, AttemptTable } from "../Store";
 import type { Database } from "./database";
-import { signal } from "./signals";
 
 export const accountTable = (db: Database): AccountTable => ({
 	async create(account) {
@@ -32,49 +31,6 @@ export const accountTable = (db: Database): AccountTable => ({
 
 	async erase(id) {
 		await db.deleteFrom("users").where("id", "=", id).execute();
-	},
-});
-
-export const sessionTable = (db: Database): SessionTable => ({
-	async create(session, now) {
-		await db
-			.deleteFrom("sessions")
-			.where("userId", "=", session.userId)
-			.where("expiresAt", "<", now)
-			.execute();
-		await db.insertInto("sessions").values(session).execute();
-	},
-
-	async exists(id) {
-		return (
-			(await db.selectFrom("sessions").select("id").where("id", "=", id).executeTakeFirst()) !== undefined
-		);
-	},
-
-	findByToken: (hash) =>
-		db
-			.selectFrom("sessions")
-			.selectAll()
-			.where((where) => where.or({ tokenHash: hash, previousHash: hash }))
-			.executeTakeFirst(),
-
-	async update(id, fields) {
-		await db.updateTable("sessions").set(fields).where("id", "=", id).execute();
-	},
-
-	wantingNotices: (userIds) =>
-		db
-			.selectFrom("sessions")
-			.selectAll()
-			.where("userId", "=", sql<string>`any(${userIds})`)
-			.where("wantsNotices", "=", true)
-			.execute(),
-
-	async end(userId, { only, except } = {}) {
-		let ending = db.deleteFrom("sessions").where("userId", "=", userId);
-		if (only) ending = ending.where("id", "=", only);
-		if (except) ending = ending.where("id", "<>", except);
-		await ending.returning(signal("sessions", userId).as("signal")).execute();
 	},
 });
 

@@ -18,6 +18,8 @@ export type Database = Kysely<Schema>;
 export const connectionSettings = (connectionString: string): pg.ClientConfig => ({
 	connectionString,
 	application_name: "dayjar",
+	// Every statement here is a short index look-up, which compiling would only slow down.
+	options: "-c jit=off",
 	keepAlive: true,
 	connectionTimeoutMillis: 10_000,
 	// A process that vanishes in mid-transaction must not hold its users' locks for long.

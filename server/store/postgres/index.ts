@@ -1,10 +1,11 @@
 import { sql } from "kysely";
 import type { Store, Tables } from "../Store";
-import { accountTable, attemptTable, sessionTable } from "./accounts";
+import { accountTable, attemptTable } from "./accounts";
 import { connect, type Database } from "./database";
 import { feedTable } from "./feeds";
 import { migrate } from "./migrate";
 import { recordTable } from "./records";
+import { sessionTable } from "./sessions";
 import { inviteTable, noticeTable } from "./sharing";
 import { listenForSignals } from "./signals";
 

@@ -1,18 +1,21 @@
 import { fieldOf, type FieldName, type Kind, type RecordOf } from "@dayjar/domain";
-import { sql, type RawBuilder } from "kysely";
 import type { RecordTable, Stamps, StoredRecord } from "../Store";
 import type { Database } from "./database";
+import { execute } from "./statements";
+
+// Table and column names come from the record schemas, never from a request.
 
 const snakeCase = (name: string): string => name.replace(/[A-Z]/g, "_$&").toLowerCase();
 
-const tableOf = (kind: Kind): RawBuilder<unknown> => sql.table(`${kind.replace(/y$/, "ie")}s`);
+const tableOf = (kind: Kind): string => `${snakeCase(kind).replace(/y$/, "ie")}s`;
 
 export const recordTable = (db: Database): RecordTable => ({
 	async find<K extends Kind>(kind: K, field: FieldName<K>, ids: readonly string[]) {
-		const query = sql<{
-			stamps: Stamps;
-		}>`select * from ${tableOf(kind)} where ${sql.ref(field)} = any(${ids})`;
-		const { rows } = await query.execute(db);
+		const { rows } = await execute<{ stamps: Stamps }>(
+			db,
+			`select * from ${tableOf(kind)} where ${snakeCase(field)} = any($1)`,
+			ids,
+		);
 		return rows.map(({ stamps, ...record }): StoredRecord<K> => ({ record: record as RecordOf<K>, stamps }));
 	},
 
@@ -24,19 +27,20 @@ export const recordTable = (db: Database): RecordTable => ({
 			for (const { name, column } of fields) row[column] = fieldOf(record, name);
 			return row;
 		});
-		const assignments = ["stamps", ...fields.map(({ column }) => column)].map(
-			(column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`,
-		);
 
-		const { numAffectedRows } = await sql`
-			insert into ${tableOf(kind)} as stored
-			select * from json_populate_recordset(null::${tableOf(kind)}, ${JSON.stringify(values)})
-			on conflict (id) do update set ${sql.join(assignments)}
-			where stored.version = excluded.version - 1`.execute(db);
+		const { numAffectedRows } = await execute(
+			db,
+			`insert into ${tableOf(kind)} as stored
+			select * from json_populate_recordset(null::${tableOf(kind)}, $1)
+			on conflict (id) do update
+				set stamps = excluded.stamps, ${fields.map(({ column }) => `${column} = excluded.${column}`).join(", ")}
+				where stored.version = excluded.version - 1`,
+			JSON.stringify(values),
+		);
 		return Number(numAffectedRows) === rows.length;
 	},
 
 	async erase(kind, ids) {
-		await sql`delete from ${tableOf(kind)} where id = any(${ids})`.execute(db);
+		await execute(db, `delete from ${tableOf(kind)} where id = any($1)`, ids);
 	},
 });

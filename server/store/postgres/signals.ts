@@ -1,14 +1,11 @@
-import { sql, type Expression, type RawBuilder } from "kysely";
 import pg from "pg";
 import type { SignalListener, Topic } from "../Store";
 import { connectionSettings } from "./database";
 
-const CHANNELS: Record<Topic, string> = { feed: "dayjar_feed", sessions: "dayjar_sessions" };
+/** The payload is a user's id. */
+export const CHANNELS: Record<Topic, string> = { feed: "dayjar_feed", sessions: "dayjar_sessions" };
 const RECONNECT_MS = 500;
 const PROBE_MS = 15_000;
-
-export const signal = (topic: Topic, userId: Expression<unknown> | string): RawBuilder<unknown> =>
-	sql`pg_notify(${CHANNELS[topic]}, ${userId}::text)`;
 
 /** Listens on a connection of its own, and opens another whenever that one is lost. */
 export async function listenForSignals(url: string, listener: SignalListener): Promise<() => Promise<void>> {
