@@ -9,6 +9,7 @@ export const LIMITS = {
 	email: 254,
 	passwordMin: 8,
 	passwordMax: 200,
+	typedCode: 100,
 	firstYear: 1900,
 	lastYear: 2200,
 	repeatEvery: 99,

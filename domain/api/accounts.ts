@@ -12,7 +12,7 @@ export const emailValue = z
 	.trim()
 	.toLowerCase()
 	.min(1, problem("required"))
-	.max(LIMITS.email, problem("tooLong"))
+	.max(LIMITS.email, problem("tooLong", LIMITS.email))
 	.pipe(z.email(problem("invalidEmail")));
 
 /** Normalised, because keyboards spell the same accented letter in different ways. */
@@ -20,7 +20,7 @@ export const passwordValue = z
 	.string()
 	.normalize("NFKC")
 	.min(1, problem("required"))
-	.max(LIMITS.passwordMax, problem("tooLong"));
+	.max(LIMITS.passwordMax, problem("tooLong", LIMITS.passwordMax));
 
 export const newPasswordValue = passwordValue.min(LIMITS.passwordMin, problem("passwordTooShort"));
 
@@ -48,7 +48,7 @@ export const socialLoginSchema = newUserSchema.partial({ displayName: true, curr
 /** A code as people copy it: in either case, full-width, or broken up by spaces and dashes. */
 export const codeValue = z
 	.string()
-	.max(100, problem("tooLong"))
+	.max(LIMITS.typedCode, problem("tooLong", LIMITS.typedCode))
 	.normalize("NFKC")
 	.toUpperCase()
 	.overwrite((code) => code.replace(/[\s\p{Pd}\p{C}]/gu, ""))

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Edit } from "../edits/changes";
+import { premiseSchema } from "../edits/premises";
 import type { Refusal } from "../edits/rules";
 import { FIELD_SCHEMAS } from "../records/schemas";
 import type { AnyRecord, RecordKey } from "../records/types";
@@ -10,6 +11,7 @@ export const editSchema: z.ZodType<Edit> = z.object({
 	id: idValue,
 	fields: z.record(z.string(), z.unknown()),
 	updatedAt: anyTimestampValue,
+	premise: premiseSchema.optional(),
 });
 
 /** The record is null if a later edit in the same push took it out of the user's sight. */

@@ -25,3 +25,10 @@ export function categoryIdOf(source: RecordSource, { kind, id }: RecordKey): str
 	const parent = record && parentKeyOf(kind, record);
 	return parent ? categoryIdOf(source, parent) : null;
 }
+
+/** Deleted, or beneath something that is. */
+export function isBuried(source: RecordSource, { kind, id }: RecordKey): boolean {
+	const record = source.get(kind, id);
+	const parent = record && parentKeyOf(kind, record);
+	return record?.deleted === true || (parent !== undefined && isBuried(source, parent));
+}

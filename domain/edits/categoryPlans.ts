@@ -1,14 +1,12 @@
 import { isLive } from "../records/order";
 import type { RecordSet, RecordSource } from "../records/RecordSet";
-import type { Change } from "./changes";
+import type { Change, LooseFields } from "./changes";
+import { countFiled } from "./premises";
 
 type FiledKind = "event" | "todo" | "moneyRecord" | "goal";
 
-export const countFiled = (source: RecordSource, categoryId: string, ...kinds: FiledKind[]): number =>
-	kinds.flatMap((kind) => source.childrenOf(kind, categoryId)).filter(isLive).length;
-
 /**
- * With `moveTo`, events, to-dos and the user's money records go there. Without, the events and to-dos
+ * With `moveTo`, the category's events and to-dos go there. Without, they
  * follow their category, which Undo revives with them. Money and goals are never deleted, only detached:
  * the user's own here, so that Undo attaches them again, and other members' by the server.
  */
@@ -18,20 +16,26 @@ export function deleteCategory(
 	id: string,
 	moveTo: string | null,
 ): Change[] {
-	function refile<K extends FiledKind>(kind: K, fields: Change<K>["fields"]): Change[] {
+	function refile(kind: FiledKind, fields: LooseFields): Change[] {
 		const movable = source
 			.childrenOf(kind, id)
 			.filter((record) => isLive(record) && (!("ownerId" in record) || record.ownerId === userId));
-		return movable.map((record) => ({ kind, id: record.id, fields }) as Change);
+		return movable.map((record) => ({ kind, id: record.id, fields }));
 	}
 
+	const keepsItems = moveTo !== null || countFiled(source, id, "event", "todo") === 0;
 	return [
 		...(moveTo
 			? [...refile("event", { categoryId: moveTo }), ...refile("todo", { categoryId: moveTo })]
 			: []),
-		...refile("moneyRecord", { categoryId: moveTo }),
+		...refile("moneyRecord", { categoryId: null }),
 		...refile("goal", { sharedCategoryId: null }),
-		{ kind: "category", id, fields: { deleted: true } },
+		{
+			kind: "category",
+			id,
+			fields: { deleted: true },
+			premise: keepsItems ? { that: "categoryIsEmpty", id } : undefined,
+		},
 	];
 }
 

@@ -1,11 +1,12 @@
 import { dequal } from "dequal/lite";
-import { fieldOf, traitsOf } from "../records/kinds";
+import { bundleOf, fieldOf } from "../records/kinds";
 import { FIELD_SCHEMAS } from "../records/schemas";
 import type { FieldsOf, WritableKind } from "../records/types";
+import type { Premise } from "./premises";
 
 /** A wish to create a record, or to set some fields of the one that has this id. */
 export type Change<K extends WritableKind = WritableKind> = {
-	[Each in K]: { kind: Each; id: string; fields: Partial<FieldsOf<Each>> };
+	[Each in K]: { kind: Each; id: string; fields: Partial<FieldsOf<Each>>; premise?: Premise };
 }[K];
 
 export type LooseFields = Record<string, unknown>;
@@ -18,6 +19,7 @@ export interface Edit {
 	updatedAt: string;
 	/** Edits that share a group commit or fail together. */
 	group?: string;
+	premise?: Premise;
 }
 
 export const pickFields = (record: object, names: readonly string[]): LooseFields =>
@@ -41,7 +43,8 @@ export function changedFields<K extends WritableKind>(
 	after: Partial<FieldsOf<K>>,
 ): Partial<FieldsOf<K>> {
 	const names = changedNames(kind, before, after);
-	const { bundle = [] } = traitsOf(kind);
-	if (before && bundle.some((name) => names.includes(name))) names.push(...bundle);
-	return pickFields({ ...before, ...after }, names) as Partial<FieldsOf<K>>;
+	return pickFields(
+		{ ...before, ...after },
+		before ? names.flatMap((name) => bundleOf(kind, name)) : names,
+	) as Partial<FieldsOf<K>>;
 }

@@ -2,6 +2,7 @@ export * from "./access";
 export * from "./applyEdit";
 export * from "./categoryPlans";
 export * from "./changes";
+export * from "./premises";
 export * from "./prepare";
 export * from "./refile";
 export * from "./rules";

@@ -63,10 +63,17 @@ export function prepareEdits(
 		if (!outcome.ok) throw new EditRefused(outcome.reason);
 		if (outcome.after === current) continue;
 
-		const edit = { kind, id, fields: fieldsToSend(change, outcome), updatedAt, group };
+		const edit = {
+			kind,
+			id,
+			fields: fieldsToSend(change, outcome),
+			updatedAt,
+			group,
+			premise: change.premise,
+		};
 		edits.push({ ...edit, key: firstKey + edits.length, record: outcome.after, creates: !current });
 		trial.set(kind, id, outcome.after);
-		const inverse = undoOf(edit, outcome);
+		const inverse = undoOf(trial, edit, outcome);
 		if (inverse) undo.push(inverse);
 	}
 

@@ -24,34 +24,56 @@ export function refusedItems(edits: readonly UnsentEdit[]): RefusedItem[] {
 
 const sitsInCategory = ({ kind }: UnsentEdit): boolean => traitsOf(kind).parent?.kind === "category";
 
-/** The edit whose record another category could take. Someone else's money or goal never becomes the user's. */
+/** Someone else's money or goal never becomes the user's. */
+const isOthers = ({ kind, record }: UnsentEdit, userId: string): boolean =>
+	(ownerOf(kind, record) ?? userId) !== userId;
+
+/** The edit whose record another category could take. */
 export const refilableEdit = (item: RefusedItem, userId: string): UnsentEdit | undefined =>
 	item.find(
 		(edit) =>
 			sitsInCategory(edit) &&
-			(ownerOf(edit.kind, edit.record) ?? userId) === userId &&
+			!isOthers(edit, userId) &&
 			["noAccess", "categoryDeleted", "invalid"].includes(edit.refusal ?? ""),
 	);
 
 export const retryChanges = (item: RefusedItem): Change[] =>
-	item.map(({ kind, id, fields }) => ({ kind, id, fields }));
+	item.map(({ kind, id, fields, premise }) => ({ kind, id, fields, premise }));
 
-/** Makes the same edits in another category. A record that the user no longer has is copied under a new id. */
-export function refileChanges(source: RecordSource, item: RefusedItem, categoryId: string | null): Change[] {
+/**
+ * People never lose sight of what they own, so a missing record of theirs was never stored, and keeps the id
+ * by which others refer to it. Any other may live on in its old category, and is copied under a new id.
+ */
+function idOfCopy({ kind, id, record }: UnsentEdit, parentId: string | null | undefined): string {
+	if (ownerOf(kind, record)) return id;
+	return parentId && "occurrenceDate" in record ? exceptionId(parentId, record.occurrenceDate) : newId();
+}
+
+/** Makes the same edits in another category. Those to things that cannot come along are left out. */
+export function refileChanges(
+	source: RecordSource,
+	userId: string,
+	item: RefusedItem,
+	categoryId: string | null,
+): Change[] {
 	const copyIds = new Map<string, string>();
 
 	return item.flatMap((edit): Change[] => {
 		const { kind, id, record } = edit;
+		if (isOthers(edit, userId)) return [];
+
 		const link = traitsOf(kind).parent;
 		const parent = parentKeyOf(kind, record);
 		const parentId = sitsInCategory(edit) ? categoryId : copyIds.get(parent?.id ?? "");
 		const relinked = link && parentId !== undefined ? { [link.field]: parentId } : {};
 		if (source.get(kind, id)) return [{ kind, id, fields: { ...edit.fields, ...relinked } }];
-		if (parent && parentId === undefined && !source.get(parent.kind, parent.id)) return [];
 
-		const derivedId =
-			parentId && "occurrenceDate" in record ? exceptionId(parentId, record.occurrenceDate) : undefined;
-		const copyId = copyIds.get(id) ?? derivedId ?? newId();
+		const orphaned = parent && parentId === undefined && !source.get(parent.kind, parent.id);
+		// Half of a purchase or of a move would make or lose money, so those are tried whole.
+		const balancesAnother = "purpose" in record && record.purpose !== "saving";
+		if (orphaned && !balancesAnother) return [];
+
+		const copyId = copyIds.get(id) ?? idOfCopy(edit, parentId);
 		copyIds.set(id, copyId);
 		return [
 			{

@@ -1,10 +1,12 @@
 import { balanceOf, holdsOthersMoney, reversalOf } from "../goals/balances";
 import { budgetLimitId, exceptionId, isDerivedId, listOrderId, reversalId } from "../ids";
 import { LIMITS } from "../limits";
-import { parentKeyOf, traitsOf } from "../records/kinds";
+import { fieldsClosedTo, parentKeyOf, traitsOf } from "../records/kinds";
 import { isLive } from "../records/order";
 import type { RecordSource } from "../records/RecordSet";
-import type { FieldName, RecordOf, WritableKind } from "../records/types";
+import type { RecordOf, WritableKind } from "../records/types";
+import { scheduleOf } from "../repeats/occurrences";
+import { monthOf } from "../time/days";
 import { canSee } from "./access";
 import { changedNames } from "./changes";
 
@@ -15,6 +17,7 @@ export type Refusal =
 	| "ownerOnly"
 	| "unchangeable"
 	| "categoryDeleted"
+	| "changedMeanwhile"
 	| "tooManySubtasks"
 	| "wrongCurrency"
 	| "overdrawn"
@@ -34,14 +37,6 @@ export interface Attempt<K extends WritableKind = WritableKind> {
 type Rule<K extends WritableKind> = (attempt: Attempt<K>) => Refusal | undefined;
 
 const unless = (allowed: boolean, refusal: Refusal): Refusal | undefined => (allowed ? undefined : refusal);
-
-function membersMayChange<K extends "category" | "moneyRecord">(
-	{ userId, after, changed }: Attempt<K>,
-	fields: readonly FieldName<K>[],
-): Refusal | undefined {
-	const open: readonly string[] = fields;
-	return unless(after.ownerId === userId || changed.every((name) => open.includes(name)), "ownerOnly");
-}
 
 const claimsOwnId = (id: string, derived: string | null): Refusal | undefined =>
 	unless(!isDerivedId(id) || id === derived, "invalid");
@@ -68,12 +63,12 @@ function checkReversal({ source, userId, after }: Attempt<"contribution">): Refu
 
 function checkContribution(attempt: Attempt<"contribution">): Refusal | undefined {
 	const { source, userId, after } = attempt;
-	const entries = source.childrenOf("contribution", after.goalId);
+	const isDeposit = after.amount > 0 && after.reverses === null;
+	const entries = isDeposit ? [] : source.childrenOf("contribution", after.goalId);
 	const earlier = entries.find((entry) => entry.userId === userId);
-	// People keep their own money for good, so they can take it out of a goal that they no longer see.
-	const settlesOwnMoney = earlier !== undefined && (after.amount < 0 || after.reverses !== null);
 	return (
-		(settlesOwnMoney ? undefined : checkParent(attempt)) ??
+		// People keep their own money for good, so they can take it out of a goal that they no longer see.
+		(earlier ? undefined : checkParent(attempt)) ??
 		checkReversal(attempt) ??
 		unless(after.currency === (earlier ?? source.get("goal", after.goalId))?.currency, "wrongCurrency") ??
 		unless(balanceOf(userId, entries) + after.amount >= 0, "overdrawn")
@@ -85,6 +80,24 @@ function checkSpendingCategory({ source, after, changed }: Attempt<"moneyRecord"
 	return unless(source.get("budgetCategory", after.budgetCategoryId)?.ownerId === after.ownerId, "noAccess");
 }
 
+/** The savings that paid for a purchase have to change month with it, and only their owner can move them. */
+function checkPurchaseMonth({ userId, before, after }: Attempt<"moneyRecord">): Refusal | undefined {
+	const moved = before?.fromSavings && monthOf(before.localDate) !== monthOf(after.localDate);
+	return unless(!moved || after.ownerId === userId, "ownerOnly");
+}
+
+/** An exception past the end of its series would show nowhere: the series was split or cut short meanwhile. */
+function checkSeriesReaches({ source, after }: Attempt<"eventException">): Refusal | undefined {
+	const series = source.get("event", after.eventId);
+	if (after.deleted || !series || series.rrule === "none") return undefined;
+	return unless(scheduleOf(series).next(after.occurrenceDate, 1).length > 0, "changedMeanwhile");
+}
+
+function checkTodoReaches({ source, after }: Attempt<"todoCompletion">): Refusal | undefined {
+	const { repeat, repeatUntil } = source.get("todo", after.todoId) ?? {};
+	return unless(repeat === "none" || !repeatUntil || after.date <= repeatUntil, "changedMeanwhile");
+}
+
 function checkSubtaskCount({ source, after, changed }: Attempt<"subtask">): Refusal | undefined {
 	if (after.deleted || !(changed.includes("eventId") || changed.includes("deleted"))) return undefined;
 	const siblings = source.childrenOf("subtask", after.eventId).filter(isLive);
@@ -92,7 +105,6 @@ function checkSubtaskCount({ source, after, changed }: Attempt<"subtask">): Refu
 }
 
 function checkGoal({ source, userId, after, changed }: Attempt<"goal">): Refusal | undefined {
-	if (changed.includes("sharedCategoryId") && after.ownerId !== userId) return "ownerOnly";
 	if (!(changed.includes("deleted") && after.deleted)) return undefined;
 	return unless(!holdsOthersMoney(userId, source.childrenOf("contribution", after.id)), "holdsOthersMoney");
 }
@@ -100,26 +112,23 @@ function checkGoal({ source, userId, after, changed }: Attempt<"goal">): Refusal
 const RULES: { [K in WritableKind]: Rule<K>[] } = {
 	profile: [({ userId, after }) => unless(after.id === userId, "noAccess")],
 	listOrder: [({ after }) => unless(after.id === listOrderId(after.ownerId, after.list), "invalid")],
-	category: [(attempt) => membersMayChange(attempt, ["name", "color"])],
+	category: [],
 	event: [checkParent],
 	eventException: [
 		checkParent,
+		checkSeriesReaches,
 		({ after }) => claimsOwnId(after.id, exceptionId(after.eventId, after.occurrenceDate)),
 	],
 	subtask: [checkParent, checkSubtaskCount],
 	subtaskCompletion: [checkParent],
 	todo: [checkParent],
-	todoCompletion: [checkParent],
+	todoCompletion: [checkParent, checkTodoReaches],
 	budgetCategory: [],
 	budgetLimit: [
 		checkParent,
 		({ after }) => claimsOwnId(after.id, budgetLimitId(after.budgetCategoryId, after.month, after.currency)),
 	],
-	moneyRecord: [
-		(attempt) => membersMayChange(attempt, ["amount", "localDate", "note"]),
-		checkParent,
-		checkSpendingCategory,
-	],
+	moneyRecord: [checkPurchaseMonth, checkParent, checkSpendingCategory],
 	goal: [checkGoal, checkParent],
 	contribution: [checkContribution],
 };
@@ -129,6 +138,11 @@ export function refusalOf<K extends WritableKind>(attempt: Attempt<K>): Refusal 
 	const { appendOnly, fixed = [] } = traitsOf(attempt.kind);
 	if (attempt.before && (appendOnly ?? fixed.some((name) => attempt.changed.includes(name))))
 		return "unchangeable";
+
+	if (
+		fieldsClosedTo(attempt.userId, attempt.kind, attempt.after).some((name) => attempt.changed.includes(name))
+	)
+		return "ownerOnly";
 
 	for (const rule of RULES[attempt.kind]) {
 		const refusal = rule(attempt);

@@ -2,7 +2,9 @@ import { beforeEach, expect, test } from "vitest";
 import {
 	allocate,
 	deleteGoal,
+	deleteMoneyRecord,
 	deposit,
+	followPurchase,
 	leftoverIn,
 	recordPurchase,
 	savedIn,
@@ -81,6 +83,42 @@ test("a purchase charges the leftover only with what the savings do not cover, a
 	undoLatest();
 	expect(leftover("2027-02")).toMatchObject({ expense: 0, leftover: 0 });
 	expect([saved(laptop), records.get("goal", laptop.id).status]).toEqual([3_000, "active"]);
+});
+
+test("deleting a purchase's expense returns the savings, and Undo spends them again", () => {
+	give({ [laptop.id]: 3_000 });
+	book.commit(
+		recordPurchase(records, purse.userId, laptop, {
+			amount: 3_000,
+			budgetCategoryId: book.budgetId,
+			localDate: DAY,
+		}),
+	);
+	const deleteExpense = () => book.commit(deleteMoneyRecord(records, records.all("moneyRecord").at(-1).id));
+
+	book.commit(deleteExpense().undo);
+	expect([saved(laptop), leftover().leftover]).toEqual([0, 0]);
+	deleteExpense();
+	expect([saved(laptop), leftover().leftover]).toEqual([3_000, 0]);
+	expect(records.get("goal", laptop.id).boughtOn).toBeNull();
+});
+
+test("a purchase that is moved to another month takes its savings along", () => {
+	give({ [laptop.id]: 3_000 });
+	book.commit(
+		recordPurchase(records, purse.userId, laptop, {
+			amount: 3_000,
+			budgetCategoryId: book.budgetId,
+			localDate: "2027-03-01",
+		}),
+	);
+	const { id } = records.all("moneyRecord").at(-1);
+	const localDate = "2027-02-28";
+	book.commit([
+		{ kind: "moneyRecord", id, fields: { localDate } },
+		...followPurchase(records, purse.userId, id, localDate),
+	]);
+	expect([leftover("2027-02").leftover, leftover("2027-03").leftover, saved(laptop)]).toEqual([0, 0, 0]);
 });
 
 test("deleting a goal hands its money on and leaves past months as they were", () => {

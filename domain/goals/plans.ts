@@ -9,6 +9,7 @@ import type { RecordSet } from "../records/RecordSet";
 import type { Contribution, FieldsOf, Goal } from "../records/types";
 import { monthOf, type Day, type Month } from "../time/days";
 import { balanceOf, reversalOf, savedIn } from "./balances";
+import { standingEntries } from "./history";
 import { totalOf, type Shares } from "./splits";
 
 export type Transfer = Pick<Contribution, "goalId" | "amount" | "currency" | "localDate">;
@@ -115,6 +116,7 @@ export function recordPurchase(records: RecordSet, userId: string, goal: Goal, p
 		type: "expense",
 		currency,
 		note: name,
+		fromSavings: fromSavings > 0,
 		categoryId: sharedCategoryId,
 	} as const;
 	const spent = { goalId, currency, localDate, amount: -Math.max(0, fromSavings) };
@@ -123,6 +125,24 @@ export function recordPurchase(records: RecordSet, userId: string, goal: Goal, p
 		{ kind: "moneyRecord", id: expenseId, fields: expense },
 		...entries({ ...spent, fromLeftoverMonth: monthOf(localDate), purpose: "purchase", batchId: expenseId }),
 	];
+}
+
+/** When a purchase's expense moves to another month, the savings that paid for it have to go along. */
+export function followPurchase(
+	records: RecordSet,
+	userId: string,
+	expenseId: string,
+	localDate: Day,
+): Change[] {
+	const month = monthOf(localDate);
+	return standingEntries(records.all("contribution"))
+		.filter(
+			(entry) => entry.batchId === expenseId && entry.userId === userId && entry.fromLeftoverMonth !== month,
+		)
+		.flatMap((entry) => [
+			reversalOf(entry),
+			...entries({ ...entry, deleted: false, localDate, fromLeftoverMonth: month }),
+		]);
 }
 
 export function deleteGoal(
@@ -150,9 +170,17 @@ export function undoContribution(records: RecordSet, entry: Contribution): Chang
 
 	if (records.get("moneyRecord", batchId))
 		changes.push({ kind: "moneyRecord", id: batchId, fields: { deleted: true } });
-	const otherPurchases = records
-		.childrenOf("contribution", goalId)
-		.filter((each) => each.purpose === "purchase" && each.batchId !== batchId);
-	if (records.get("goal", goalId) && savedIn(otherPurchases) === 0) changes.push(reopenGoal(goalId));
+	const othersPaid = standingEntries(records.childrenOf("contribution", goalId)).some(
+		(each) => each.purpose === "purchase" && each.batchId !== batchId,
+	);
+	if (records.get("goal", goalId) && !othersPaid) changes.push(reopenGoal(goalId));
 	return changes;
+}
+
+/** Deleting a purchase's expense undoes the purchase, or its savings would turn up in the leftover. */
+export function deleteMoneyRecord(records: RecordSet, id: string): Change[] {
+	const payment = standingEntries(records.all("contribution")).find(({ batchId }) => batchId === id);
+	return payment
+		? undoContribution(records, payment)
+		: [{ kind: "moneyRecord", id, fields: { deleted: true } }];
 }

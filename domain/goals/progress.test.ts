@@ -42,6 +42,14 @@ test("a missed month is behind, and a passed deadline is overdue", () => {
 	});
 });
 
+test("paying the higher part after a missed month is on track again", () => {
+	expect(progress(BY_MARCH, [paid(2_500, "2027-02-01")], "2027-03-01").pace).toEqual({
+		standing: "onTrack",
+		perMonth: 2_500,
+		dueNow: 2_500,
+	});
+});
+
 test("per cent is rounded down, so 100 means reached, and money past the target is kept", () => {
 	expect(progress({}, [paid(4_999, "2027-01-05")])).toMatchObject({ percent: 99, status: "active" });
 	expect(progress({}, [paid(6_000, "2027-01-05")])).toMatchObject({

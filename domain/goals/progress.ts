@@ -20,6 +20,8 @@ export interface GoalProgress {
 	status: Goal["status"];
 	saved: number;
 	remaining: number;
+	/** What has left the goal to pay for it. */
+	spent: number;
 	/** Rounded down, so 100 means reached. */
 	percent: number;
 	/** When the goal was made, or its first contribution's date if that is earlier. */
@@ -34,18 +36,28 @@ export interface GoalProgress {
 const savedSince = (month: Month, contributions: readonly Contribution[]): number =>
 	savedIn(contributions.filter(({ localDate }) => monthOf(localDate) >= month));
 
-function paceToward(deadline: Day, progress: GoalProgress, paidThisMonth: number, today: Day): DeadlinePace {
+function paceToward(
+	deadline: Day,
+	progress: GoalProgress,
+	contributions: readonly Contribution[],
+	today: Day,
+): DeadlinePace {
 	const { goal, saved, remaining, startedOn } = progress;
 	if (today > deadline) return { standing: "overdue", perMonth: remaining, dueNow: remaining };
 
-	const monthsLeft = monthsApart(monthOf(today), monthOf(deadline)) + 1;
-	const monthsPassed = Math.max(0, monthsApart(monthOf(startedOn), monthOf(today)));
+	const month = monthOf(today);
+	const monthsLeft = monthsApart(month, monthOf(deadline)) + 1;
 	// Money taken out this month is spread over the months left, not asked back at once.
-	const paid = Math.max(0, paidThisMonth);
+	const paid = Math.max(0, savedSince(month, contributions));
 	const perMonth = Math.ceil((remaining + paid) / monthsLeft);
 	const dueNow = Math.max(0, perMonth - paid);
+
+	// Whoever paid what was last asked is on track, whatever they missed before.
+	const paidSinceLastMonth = savedSince(shiftMonth(month, -1), contributions);
+	const keptUp = dueNow === 0 || paidSinceLastMonth >= (remaining + paidSinceLastMonth) / (monthsLeft + 1);
+	const monthsPassed = Math.max(0, monthsApart(monthOf(startedOn), month));
 	const expectedByNow = Math.floor((goal.target * monthsPassed) / (monthsPassed + monthsLeft));
-	return { standing: dueNow > 0 && saved < expectedByNow ? "behind" : "onTrack", perMonth, dueNow };
+	return { standing: keptUp || saved >= expectedByNow ? "onTrack" : "behind", perMonth, dueNow };
 }
 
 /** Money moved over from another goal says nothing about how fast someone saves. */
@@ -77,6 +89,7 @@ export function progressOf(
 		status: goalStatus(goal, saved),
 		saved,
 		remaining: Math.max(0, goal.target - saved),
+		spent: -savedIn(contributions.filter(({ purpose }) => purpose === "purchase")),
 		percent: percentOf(saved, goal.target),
 		startedOn: contributions.reduce(
 			(first, { localDate }) => (localDate < first ? localDate : first),
@@ -91,6 +104,6 @@ export function progressOf(
 
 	const month = monthOf(today);
 	return goal.deadline
-		? { ...progress, pace: paceToward(goal.deadline, progress, savedSince(month, contributions), today) }
+		? { ...progress, pace: paceToward(goal.deadline, progress, contributions, today) }
 		: { ...progress, likelyMonth: forecast(progress, contributions, month) };
 }

@@ -31,11 +31,15 @@ function format(
 export const formatAmount = (amount: number, currency: string, locale: string): string =>
 	(amount < 0 ? "−" : "") + format(Math.abs(amount), currency, locale);
 
-/** As an amount field holds it: `1,234.56`. Cut from the full form, as some locales punctuate money their own way. */
-export const formatAmountDigits = (amount: number, currency: string, locale: string): string =>
-	FIGURE.exec(format(amount, currency, locale))?.[0] ?? "";
+/** Read from an amount, as some locales punctuate money their own way. */
+export const decimalMark = (locale: string): string =>
+	FIGURE.exec(format(110, "USD", locale))?.[0].charAt(1) ?? ".";
+
+/** As an amount field holds it: `1234.56`. Thousands separators would be left astray by editing. */
+export function formatAmountDigits(amount: number, currency: string, locale: string): string {
+	const decimals = decimalsOf(currency);
+	return (amount / 10 ** decimals).toFixed(decimals).replace(".", decimalMark(locale));
+}
 
 export const currencySign = (currency: string, locale: string, display?: Display): string =>
 	format(0, currency, locale, display).replace(FIGURE, "").trim();
-
-export const decimalMark = (locale: string): string => formatAmountDigits(110, "USD", locale).charAt(1);

@@ -47,6 +47,9 @@ test.each([
 	["  ", "JPY", "empty"],
 	["0.001", "USD", "tooManyDecimals"],
 	["1.000", "USD", "ambiguousSeparator"],
+	["1,0000", "JPY", "ambiguousSeparator"],
+	["30,00", "JPY", "ambiguousSeparator"],
+	["1,2000", "USD", "ambiguousSeparator"],
 	["$5", "JPY", "otherCurrency"],
 	["5 EUR", "USD", "otherCurrency"],
 ])("%s in %s is refused as %s", (text, currency, reason) => {

@@ -80,6 +80,9 @@ export function parseAmount(text: string, currency: string, locale: string): Par
 	const fraction = figure.slice(markAt + 1).padEnd(decimals, "0");
 	if (!WHOLE_PART.test(whole) || /\D/.test(fraction)) return refuse("notANumber");
 	if (/[^0]/.test(fraction.slice(decimals))) return refuse("tooManyDecimals");
+	// `1,0000` is far more likely a slip in the thousands than one with surplus zeros.
+	if (fraction.length > decimals && figure[markAt] !== decimalMark(locale))
+		return refuse("ambiguousSeparator");
 
 	const amount = Number(whole.replace(/\D/g, "") + fraction.slice(0, decimals));
 	if (amount === 0) return refuse("zero");

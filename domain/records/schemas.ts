@@ -157,6 +157,8 @@ const moneyRecord = z.object({
 	currency: currencyValue,
 	budgetCategoryId: idValue,
 	localDate: dayValue,
+	/** Paid from a goal: the contributions whose `batchId` is this record's id. */
+	fromSavings: z.boolean().default(false),
 	note: notes.default(""),
 	createdAt: timestampValue,
 	deleted,

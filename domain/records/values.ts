@@ -23,7 +23,8 @@ export type ValueProblem = (typeof VALUE_PROBLEMS)[number];
 export const isValueProblem = (message: unknown): message is ValueProblem =>
 	VALUE_PROBLEMS.some((code) => code === message);
 
-export const problem = (code: ValueProblem): string => code;
+/** As a schema's message: the code, and the limit if it has one. */
+export const problem = (code: ValueProblem, limit?: number): string => (limit ? `${code} ${limit}` : code);
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -32,7 +33,7 @@ const CANONICAL_TIMESTAMP = /^.{19}\.\d{3}Z$/;
 /** Lengths are in characters, as PostgreSQL counts them. */
 const limited = (schema: z.ZodString, length: number): z.ZodString =>
 	schema
-		.refine((text) => text.length <= length || Array.from(text).length <= length, problem("tooLong"))
+		.refine((text) => text.length <= length || Array.from(text).length <= length, problem("tooLong", length))
 		.refine((text) => !UNSTORABLE.test(text), problem("badCharacter"));
 
 export const freeText = (length: number): z.ZodString => limited(z.string(), length);

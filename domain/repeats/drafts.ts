@@ -74,6 +74,14 @@ export function movedTo(times: DraftTimes, start: LocalTime): DraftTimes {
 	return { ...times, start, end };
 }
 
+/** 22:00 to 02:00 is a night shift. Only a longer stretch is taken for a mistake, and left to be refused. */
+export function endingAt(times: DraftTimes, end: LocalTime): DraftTimes {
+	const { start } = times;
+	const overnight =
+		end.day === start.day && end.day === times.end.day && start.minutes - end.minutes >= 12 * 60;
+	return { ...times, end: overnight ? { ...end, day: shiftDay(end.day, 1) } : end };
+}
+
 /** An event that ends at midnight does not touch the new day, so it does not gain that day by becoming all-day. */
 export function withAllDay(times: DraftTimes, allDay: boolean): DraftTimes {
 	const { start, end } = times;

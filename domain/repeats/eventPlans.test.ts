@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import {
 	deleteEvent,
 	draftOf,
+	endingAt,
 	eventTimesOf,
 	hourOn,
 	isLive,
@@ -149,6 +150,12 @@ describe("saving this and following", () => {
 		expect(series.hours()).toEqual([2, 3, 2]);
 	});
 
+	test("moving one of several weekdays moves it in every later week", () => {
+		const series = withSeries("2027-01-04", { rrule: "weekly", repeatWeekdays: [1, 3], repeatCount: 4 });
+		series.save("2027-01-06", "following", startingAt({ day: "2027-01-07" }));
+		expect(series.days()).toEqual(["01-04", "01-07", "01-11", "01-14"]);
+	});
+
 	test("later exceptions, subtasks and ticks go with the new half, and the count stays right", () => {
 		const series = withSeries("2027-01-04", { rrule: "weekly", repeatCount: 5 });
 		const { book } = series;
@@ -224,9 +231,21 @@ test.each([
 		["one", "following"],
 	],
 	["a count that ends before this date", "2027-01-18", withRule({ repeatCount: 2 }), ["all"]],
-	["nothing", "2027-01-11", () => ({}), []],
+	[
+		"a later date and a count that ends before it",
+		"2027-01-18",
+		(draft) => ({ ...withRule({ repeatCount: 2 })(draft), ...startingAt({ day: "2027-01-19" })(draft) }),
+		[],
+	],
+	["nothing", "2027-01-11", () => ({}), undefined],
 ])("the scopes offered after changing %s", (_, date, edit, scopes) => {
 	expect(savingScopes(withSeries("2027-01-04", { rrule: "weekly" }).revision(date, edit))).toEqual(scopes);
+});
+
+test("an end in the small hours is the next day's, but a slightly early one is not", () => {
+	const day = "2027-01-07";
+	expect(endingAt(hourOn(day, ZONE, 22), { day, minutes: 2 * 60 }).end.day).toBe("2027-01-08");
+	expect(endingAt(hourOn(day, ZONE, 22), { day, minutes: 21 * 60 }).end.day).toBe(day);
 });
 
 test("moving a start keeps the length", () => {

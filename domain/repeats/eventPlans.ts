@@ -1,4 +1,5 @@
 import type { Change } from "../edits/changes";
+import { seriesGoesOn } from "../edits/premises";
 import { exceptionId, newId } from "../ids";
 import type { RecordSource } from "../records/RecordSet";
 import type { CalendarEvent, EventException, FieldsOf } from "../records/types";
@@ -11,13 +12,13 @@ import {
 	removeException,
 	skipOccurrence,
 } from "./exceptionPlans";
+import { scheduleOf } from "./occurrences";
 import {
 	anchorOf,
 	endingBefore,
 	isFirstOccurrence,
 	revisedSeries,
 	revisedTail,
-	scheduleOf,
 	touchedIn,
 	type Revision,
 	type Scope,
@@ -94,6 +95,13 @@ function reviseAll(source: RecordSource, revision: Revision, now: number): Event
 	return { changes, droppedExceptions: dropped };
 }
 
+const endBefore = (source: RecordSource, event: CalendarEvent, date: Day): Change => ({
+	kind: "event",
+	id: event.id,
+	fields: endingBefore(event, date),
+	premise: seriesGoesOn(source, event.id, date),
+});
+
 function reviseFollowing(source: RecordSource, revision: Revision, now: number): EventPlan {
 	const { event, occurrenceDate: date } = revision;
 	if (isFirstOccurrence(event, date)) return reviseAll(source, revision, now);
@@ -105,8 +113,8 @@ function reviseFollowing(source: RecordSource, revision: Revision, now: number):
 
 	const target = { eventId, repeats: fields.rrule !== "none", date: anchorOf(revision), now };
 	const changes: Change[] = [
-		{ kind: "event", id: event.id, fields: endingBefore(event, date) },
-		{ kind: "event", id: eventId, fields },
+		{ kind: "event", id: eventId, fields, premise: seriesGoesOn(source, event.id, date) },
+		endBefore(source, event, date),
 		...later.map(removeException),
 		...kept.map((exception): Change => {
 			const id = exceptionId(eventId, exception.occurrenceDate);
@@ -126,6 +134,8 @@ export function deleteEvent(source: RecordSource, event: CalendarEvent, date: Da
 	if (scope === "one") return [skipOccurrence(source, event.id, date)];
 	const keepsEarlier = scope === "following" && !isFirstOccurrence(event, date);
 	return [
-		{ kind: "event", id: event.id, fields: keepsEarlier ? endingBefore(event, date) : { deleted: true } },
+		keepsEarlier
+			? endBefore(source, event, date)
+			: { kind: "event", id: event.id, fields: { deleted: true } },
 	];
 }

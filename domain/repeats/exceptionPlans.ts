@@ -37,7 +37,7 @@ function setException(
 }
 
 /** Blanked as well as deleted, because a device that never saw it may revive it by changing the same date. */
-export const removeException = ({ id }: EventException): Change => ({
+export const removeException = ({ id }: Pick<EventException, "id">): Change => ({
 	kind: "eventException",
 	id,
 	fields: { ...AS_IN_SERIES, kind: "changed", deleted: true },

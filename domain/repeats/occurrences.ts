@@ -59,6 +59,9 @@ export function seriesStartOf({ allDay, startAt, timeZone }: Omit<EventTimes, "e
 	return allDay ? startAt.slice(0, 10) : dayAt(Date.parse(startAt), timeZone);
 }
 
+export const scheduleOf = (event: EventTimes & RepeatRule): Schedule =>
+	new Schedule(seriesStartOf(event), event);
+
 /** The days that a span marks. One that ends at midnight does not touch the new day. */
 export function daysTouched({ allDay, startAt, endAt }: Span, timeZone: string): DayRange {
 	if (allDay) return { from: utcDay(startAt), to: utcDay(endAt) };
@@ -108,7 +111,7 @@ export function occurrencesBetween<Event extends Series>(
 ): Occurrence<Event>[] {
 	if (event.deleted) return [];
 
-	const schedule = new Schedule(seriesStartOf(event), event);
+	const schedule = scheduleOf(event);
 	const place = spanPlacer(event);
 	const excepted = new Map<Day, SeriesException>();
 	for (const exception of exceptions)

@@ -1,11 +1,11 @@
 import { dequal } from "dequal/lite";
 import type { CalendarEvent, FieldsOf } from "../records/types";
-import { dayOfMonth, shiftDay, type Day } from "../time/days";
+import { dayOfMonth, shiftDay, weekdayOf, type Day } from "../time/days";
 import { toTimestamp } from "../time/zones";
 import { aimingAt, eventTimesOf, movedTo, startMinutesOf, type EventDraft } from "./drafts";
-import { plannedSpan, seriesStartOf, type EventTimes } from "./occurrences";
+import { plannedSpan, scheduleOf, seriesStartOf, type EventTimes } from "./occurrences";
 import { repeatsByDate, tidyRule, weekOfMonth } from "./ruleChoices";
-import { aimedDay, Schedule } from "./schedule";
+import { aimedDay } from "./schedule";
 
 export type Scope = "one" | "following" | "all";
 
@@ -32,8 +32,6 @@ export function touchedIn({ opened, edited }: Pick<Revision, "opened" | "edited"
 		subtaskList: differs(({ subtasks }) => subtasks.map(({ id, title }) => [id, title])),
 	};
 }
-
-export const scheduleOf = (event: FieldsOf<"event">): Schedule => new Schedule(seriesStartOf(event), event);
 
 export const isFirstOccurrence = (event: CalendarEvent, date: Day): boolean => date <= seriesStartOf(event);
 
@@ -72,8 +70,13 @@ function revisedFrom(revision: Revision, day: Day): FieldsOf<"event"> {
 	const aimsAtFifth =
 		keepsAim && day !== oldStart && series.repeatMonthlyBy === "weekday" && weekOfMonth(oldStart) === 5;
 
+	// Moving Wednesday's class to Thursday, for good, trades that weekday for the other.
+	const [was, now] = [weekdayOf(revision.occurrenceDate), weekdayOf(day)];
+	const trades = touched.day && !touched.rule && !series.repeatWeekdays.includes(now);
+
 	return {
 		...series,
+		repeatWeekdays: series.repeatWeekdays.map((weekday) => (trades && weekday === was ? now : weekday)),
 		...timesFrom(revision, day),
 		title: touched.title ? edited.title : event.title,
 		notes: touched.notes ? edited.notes : event.notes,
@@ -112,11 +115,11 @@ export function deletionScopes(event: CalendarEvent, date: Day): Scope[] {
 	return isFirstOccurrence(event, date) ? ["one", "all"] : ["one", "following", "all"];
 }
 
-/** The scopes in which a revision makes sense. None if there is nothing to ask about. */
-export function savingScopes(revision: Revision): Scope[] {
+/** The scopes in which a revision makes sense, which may be none. Undefined if there is nothing to ask. */
+export function savingScopes(revision: Revision): Scope[] | undefined {
 	const { event, occurrenceDate } = revision;
 	const touched = touchedIn(revision);
-	if (event.rrule === "none" || !Object.values(touched).includes(true)) return [];
+	if (event.rrule === "none" || !Object.values(touched).includes(true)) return undefined;
 
 	const anchor = anchorOf(revision);
 	const hasTail = scheduleOf(revisedTail(revision)).includes(anchor);

@@ -45,6 +45,13 @@ test("an untick overrules a tick from a clock that ran a year fast", () => {
 	expect(january()).toEqual(["04"]);
 });
 
+test("a one-off to-do takes its tick to a corrected date", () => {
+	const { tick, revise, january } = withTodo("none");
+	tick("2027-01-04");
+	revise("2027-01-04", { date: "2027-01-03" });
+	expect(january()).toEqual(["03✓"]);
+});
+
 test("stopping from a day on keeps the history", () => {
 	const { book, todo, tick, january } = withTodo("daily");
 	tick("2027-01-05");

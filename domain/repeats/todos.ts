@@ -5,7 +5,7 @@ import type { RecordSource } from "../records/RecordSet";
 import type { FieldsOf, Todo } from "../records/types";
 import { shiftDay, type Day } from "../time/days";
 import { Schedule } from "./schedule";
-import { latestCompletion } from "./ticks";
+import { latestCompletion, todoTick } from "./ticks";
 
 /** One day's to-do as the editor holds it: `date` is the day that was opened. */
 export type TodoDraft = Omit<FieldsOf<"todo">, "deleted">;
@@ -13,13 +13,25 @@ export type TodoDraft = Omit<FieldsOf<"todo">, "deleted">;
 export const todoSchedule = ({ date, repeat, repeatUntil }: TodoDraft): Schedule =>
 	new Schedule(date, { rrule: repeat, repeatUntil });
 
-function lastTickedDay(source: RecordSource, todoId: string): Day | undefined {
-	const byDay = groupBy(source.childrenOf("todoCompletion", todoId), ({ date }) => date);
-	const ticked = Array.from(byDay).filter(([date, entries]) => latestCompletion(entries, date)?.done);
+function lastTickedDay(source: RecordSource, todo: Todo): Day | undefined {
+	const schedule = todoSchedule(todo);
+	const byDay = groupBy(source.childrenOf("todoCompletion", todo.id), ({ date }) => date);
+	const ticked = Array.from(byDay).filter(
+		([date, entries]) => schedule.includes(date) && latestCompletion(entries, date)?.done,
+	);
 	return ticked
 		.map(([date]) => date)
 		.sort()
 		.at(-1);
+}
+
+/** A one-off to-do is as done on its new date as it was on its old one. */
+function carryTick(source: RecordSource, todo: Todo, date: Day): Change[] {
+	const ticks = source.childrenOf("todoCompletion", todo.id);
+	const [before, there] = [latestCompletion(ticks, todo.date), latestCompletion(ticks, date)];
+	const done = before?.done ?? false;
+	if (done === (there?.done ?? false)) return [];
+	return [todoTick(source, todo.id, { date, done, now: before ? Date.parse(before.completedAt) : 0 })];
 }
 
 /** A new schedule starts a new to-do, after the last day ticked, so the old one's history stays as it was. */
@@ -27,9 +39,11 @@ export function reviseTodo(source: RecordSource, todo: Todo, opened: TodoDraft, 
 	const { id } = todo;
 	const touched: Partial<TodoDraft> = pickFields(edited, changedNames("todo", opened, edited));
 	const inPlace: Change[] = [{ kind: "todo", id, fields: touched }];
-	if (todo.repeat === "none" || !(touched.date ?? touched.repeat)) return inPlace;
+	if (todo.repeat === "none")
+		return touched.date ? [...inPlace, ...carryTick(source, todo, touched.date)] : inPlace;
+	if (!(touched.date ?? touched.repeat)) return inPlace;
 
-	const ticked = lastTickedDay(source, id) ?? "";
+	const ticked = lastTickedDay(source, todo) ?? "";
 	const dayBefore = shiftDay(opened.date < edited.date ? opened.date : edited.date, -1);
 	const repeatUntil = ticked > dayBefore ? ticked : dayBefore;
 	if (repeatUntil < todo.date) return inPlace;

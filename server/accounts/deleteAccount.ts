@@ -1,18 +1,28 @@
-import { compareCodes, type Category, type RecordKey } from "@dayjar/domain";
+import { compareCodes, type Category, type Kind, type Synced } from "@dayjar/domain";
 import type { Context } from "../context";
-import { dropMember } from "../sharing/members";
+import { detachFrom, dropMember } from "../sharing/members";
 import type { Draft } from "../sync/Draft";
 import { writeRecords } from "../sync/writeRecords";
 
-async function eraseWithChildren(draft: Draft, roots: RecordKey[]): Promise<void> {
+async function eraseWithChildren(draft: Draft, rootKind: Kind, records: Synced[]): Promise<void> {
+	const roots = records.map(({ id }) => ({ kind: rootKind, id }));
 	for (const { kind, id } of [...roots, ...(await draft.loadDescendants(roots))])
 		draft.set(kind, id, undefined);
+}
+
+/** Its goals are dealt with apart, because former members may still have money in them. */
+async function eraseCategory(draft: Draft, id: string): Promise<void> {
+	await detachFrom(draft, id, () => true);
+	for (const kind of ["event", "todo", "membership"] as const) {
+		await eraseWithChildren(draft, kind, await draft.load(kind, "categoryId", [id]));
+	}
+	draft.set("category", id, undefined);
 }
 
 async function leaveCategory(draft: Draft, userId: string, category: Category): Promise<void> {
 	const others = draft.childrenOf("membership", category.id).filter((member) => member.userId !== userId);
 	const [earliest] = others.sort((a, b) => compareCodes(a.joinedAt, b.joinedAt));
-	if (!earliest) return eraseWithChildren(draft, [{ kind: "category", id: category.id }]);
+	if (!earliest || category.deleted) return eraseCategory(draft, category.id);
 
 	const heir = others.find(({ role }) => role === "owner") ?? earliest;
 	draft.derive("category", category.id, { ownerId: heir.userId });
@@ -55,17 +65,15 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
 
 		await erasePrivateGoals(draft, userId);
 		for (const kind of ["moneyRecord", "budgetCategory", "listOrder"] as const) {
-			const owned = await draft.load(kind, "ownerId", [userId]);
-			await eraseWithChildren(
-				draft,
-				owned.map(({ id }) => ({ kind, id })),
-			);
+			await eraseWithChildren(draft, kind, await draft.load(kind, "ownerId", [userId]));
 		}
 		await removeName(draft, userId);
 		await draft.load("profile", "id", [userId]);
 		draft.set("profile", userId, undefined);
 
 		draft.afterSave = async ({ accounts, sessions }) => {
+			// The account is locked before its sessions, in the order that a password change takes them.
+			await accounts.update(userId, { passwordHash: null });
 			await sessions.end(userId);
 			await accounts.erase(userId);
 		};

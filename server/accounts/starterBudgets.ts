@@ -13,6 +13,6 @@ export const STARTER_BUDGETS: readonly Starter[] = [
 	{ type: "expense", icon: "💊", en: "Health", ja: "健康" },
 	{ type: "expense", icon: "📦", en: "Other", ja: "その他" },
 	{ type: "income", icon: "💼", en: "Salary", ja: "給与" },
-	{ type: "income", icon: "🎁", en: "Gifts", ja: "おこづかい" },
+	{ type: "income", icon: "🎁", en: "Gifts", ja: "お祝い・臨時収入" },
 	{ type: "income", icon: "💰", en: "Other income", ja: "その他の収入" },
 ];

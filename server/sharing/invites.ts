@@ -14,7 +14,8 @@ import { writeRecords } from "../sync/writeRecords";
 import { addMember, loadCategory } from "./members";
 
 export async function createInvite(draft: Draft, userId: string, categoryId: string): Promise<InviteReply> {
-	const { ownerId } = await loadCategory(draft, userId, categoryId);
+	const { ownerId, deleted } = await loadCategory(draft, userId, categoryId);
+	if (deleted) throw new Refused("notFound");
 	if (ownerId !== userId) throw new Refused("ownerOnly");
 
 	const expiresAt = toTimestamp(draft.now + INVITE_HOURS * HOUR_MS);

@@ -14,8 +14,7 @@ import type { Draft } from "../sync/Draft";
 export async function loadCategory(draft: Draft, userId: string, id: string): Promise<Category> {
 	await draft.loadLineage([{ kind: "category", id }]);
 	const category = draft.get("category", id);
-	if (!category || category.deleted || !canSee(draft, userId, { kind: "category", id }))
-		throw new Refused("notFound");
+	if (!category || !canSee(draft, userId, { kind: "category", id })) throw new Refused("notFound");
 	return category;
 }
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { audienceOf, categoryIdOf, groupBy, keyText, KINDS, type RecordKey } from "@dayjar/domain";
+import { audienceOf, categoryIdOf, groupBy, isBuried, keyText, KINDS, type RecordKey } from "@dayjar/domain";
 import type { FeedEntry, StoredRecord } from "../store/Store";
 import type { Draft } from "./Draft";
 
@@ -25,13 +25,18 @@ function changesAudience(draft: Draft, key: RecordKey): boolean {
 	return existed && !isDeepStrictEqual(audienceOf(draft.stored, key), audienceOf(draft, key));
 }
 
-/** Unchanged records that someone gains or loses, because a parent moved or a member came or went. */
+const isRevived = (draft: Draft, key: RecordKey): boolean =>
+	isBuried(draft.stored, key) && !isBuried(draft, key);
+
+/** Unchanged records that someone may gain or lose: a parent moved or was revived, or a member came or went. */
 async function carriedAlong(draft: Draft, changed: RecordKey[]): Promise<RecordKey[]> {
 	const categoryIds = new Set(
 		changed.filter(({ kind }) => kind === "membership").map((key) => filedIn(draft, key)),
 	);
 	const categories = [...categoryIds].flatMap((id): RecordKey[] => (id ? [{ kind: "category", id }] : []));
-	const roots = [...categories, ...changed].filter((key) => changesAudience(draft, key));
+	const roots = [...categories, ...changed].filter(
+		(key) => changesAudience(draft, key) || isRevived(draft, key),
+	);
 	if (roots.length === 0) return [];
 
 	const seen = new Set(changed.map(keyText));
@@ -48,10 +53,15 @@ function deliveriesOf(draft: Draft, key: RecordKey, changed: boolean): Delivery[
 	const after = audienceOf(draft, key);
 	const json = JSON.stringify(draft.get(kind, id));
 
+	// What was deleted before someone could see it is kept from them, until it is revived.
+	const toNewcomers = before.size === 0 || !isBuried(draft, key);
+	const toOthers = changed || isRevived(draft, key);
+
 	const deliveries: Delivery[] = [];
 	for (const userId of after) {
-		if (changed || !before.has(userId))
+		if (before.has(userId) ? toOthers : toNewcomers) {
 			deliveries.push({ userId, kind, id, categoryId: categoryIdOf(draft, key), json });
+		}
 	}
 	for (const userId of before) {
 		if (!after.has(userId))

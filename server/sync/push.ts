@@ -1,13 +1,17 @@
 import {
 	applyEdit,
+	canSee,
 	editSchema,
 	FIELD_SCHEMAS,
 	fieldOf,
+	fieldsClosedTo,
 	groupBy,
 	idValue,
 	keyText,
 	Overlay,
+	subjectOf,
 	traitsOf,
+	type AnyRecord,
 	type Edit,
 	type Kind,
 	type RecordKey,
@@ -34,8 +38,10 @@ function linkedKeys({ kind, fields }: Edit): RecordKey[] {
 }
 
 async function loadForRules(draft: Draft, userId: string, edits: Edit[]): Promise<void> {
-	const keys: RecordKey[] = [...edits, ...edits.flatMap(linkedKeys)];
+	const assumed = edits.flatMap(({ premise }) => (premise ? subjectOf(premise) : []));
+	const keys: RecordKey[] = [...edits, ...edits.flatMap(linkedKeys), ...assumed];
 	await draft.loadLineage(keys);
+	await draft.loadDescendants(assumed.filter((key) => canSee(draft, userId, key)));
 
 	const needsCurrency = edits.some(
 		({ kind, id, fields }) =>
@@ -47,6 +53,16 @@ async function loadForRules(draft: Draft, userId: string, edits: Edit[]): Promis
 	if (edits.some(({ kind }) => kind === "subtask")) await draft.load("subtask", "eventId", idsOf("event"));
 	const goalIds = keys.filter(({ kind }) => kind === "goal").map(({ id }) => id);
 	await draft.load("contribution", "goalId", goalIds);
+}
+
+/** A member who only repeats a field that is the owner's to change must not take its stamp. */
+function withoutClosedEchoes(edit: Edit, userId: string, before: AnyRecord): Edit {
+	const closed = fieldsClosedTo(userId, edit.kind, before);
+	if (closed.length === 0) return edit;
+	const meant = Object.entries(edit.fields).filter(
+		([name, value]) => !closed.includes(name) || value !== fieldOf(before, name),
+	);
+	return { ...edit, fields: Object.fromEntries(meant) };
 }
 
 /** Applies all of a group's edits to the draft, or none of them. */
@@ -64,7 +80,7 @@ function applyGroup(draft: Draft, userId: string, edits: (Edit | undefined)[]): 
 			before && traitsOf(kind).appendOnly
 				? undefined
 				: settleConflicts(
-						sent,
+						before ? withoutClosedEchoes(sent, userId, before) : sent,
 						before && (stamps.get(keyText(sent)) ?? draft.stampsOf(sent)),
 						Math.max(draft.now, before ? Date.parse(before.updatedAt) : 0),
 					);

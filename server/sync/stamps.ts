@@ -1,10 +1,10 @@
 import { inspect } from "node:util";
 import {
+	bundleOf,
 	changedNames,
 	isDerivedId,
 	pickFields,
 	toTimestamp,
-	traitsOf,
 	type Edit,
 	type Kind,
 } from "@dayjar/domain";
@@ -16,10 +16,7 @@ const REMEMBERED_FINGERPRINTS = 100;
 export const NO_STAMPS: Stamps = { fields: {} };
 
 /** A bundle's fields share one stamp, kept under the first one's name. */
-function stampName(kind: Kind, field: string): string {
-	const bundle: readonly string[] = traitsOf(kind).bundle ?? [];
-	return bundle.includes(field) ? (bundle[0] ?? field) : field;
-}
+const stampName = (kind: Kind, field: string): string => bundleOf(kind, field)[0] ?? field;
 
 const fingerprint = ({ updatedAt, fields }: Edit): string =>
 	sha256(updatedAt + inspect(fields, { depth: 1, maxArrayLength: null })).slice(0, 12);
@@ -51,7 +48,7 @@ export function settleConflicts(edit: Edit, stored: Stamps | undefined, latest: 
 
 	// Sent again, a lowered edit would get a fresh stamp and beat whatever was written in between.
 	if (stored?.lowered?.includes(fingerprint(edit))) {
-		return { edit: { kind, id, fields: {}, updatedAt: toTimestamp(0) }, stamps: stored };
+		return { edit: { ...edit, fields: {}, updatedAt: toTimestamp(0) }, stamps: stored };
 	}
 	const lowered =
 		claimed > time
@@ -60,7 +57,7 @@ export function settleConflicts(edit: Edit, stored: Stamps | undefined, latest: 
 
 	// Two devices can both create a record with a derived id, so there its unsent defaults must not win anything.
 	if (!stored && !isDerivedId(id)) {
-		return { edit: { kind, id, fields, updatedAt }, stamps: { fields: { "*": time }, ...lowered } };
+		return { edit: { ...edit, updatedAt }, stamps: { fields: { "*": time }, ...lowered } };
 	}
 
 	const stamps = stored ?? NO_STAMPS;
@@ -68,7 +65,7 @@ export function settleConflicts(edit: Edit, stored: Stamps | undefined, latest: 
 		(name) => time >= (stamps.fields[stampName(kind, name)] ?? stamps.fields["*"] ?? 0),
 	);
 	return {
-		edit: { kind, id, fields: pickFields(fields, winners), updatedAt },
+		edit: { ...edit, fields: pickFields(fields, winners), updatedAt },
 		stamps: { ...restamp(stamps, kind, winners, time), ...lowered },
 	};
 }

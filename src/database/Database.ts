@@ -13,7 +13,8 @@ export interface AccountSql {
 
 export type Transact = <Result>(work: (sql: AccountSql) => Promise<Result>) => Promise<Result>;
 
-const ACCOUNT_TABLES = ["records", "unsent_edits", "bookmarks", "device_events"];
+/** What can be fetched again. */
+const COPIES = ["records", "bookmarks", "device_events"];
 
 export class Database {
 	/** Transactions that overlap on one connection fail, so they take turns. */
@@ -49,9 +50,11 @@ export class Database {
 			});
 	}
 
-	eraseAccount(account: string): Promise<void> {
+	/** Leaves only the unsent edits of everyone but the given account. */
+	eraseCopiesExcept(account = ""): Promise<void> {
 		return this.forAccount(account)(async (sql) => {
-			for (const table of ACCOUNT_TABLES) await sql.run(`delete from ${table} where account = ?1`);
+			// Spelled as two ranges, because `<>` would read every row at each launch.
+			for (const table of COPIES) await sql.run(`delete from ${table} where account < ?1 or account > ?1`);
 		});
 	}
 }

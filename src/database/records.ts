@@ -14,7 +14,7 @@ export async function readRecords(sql: AccountSql): Promise<{ kind: Kind; record
 }
 
 /** Each record may appear once. */
-export async function writeRecords(sql: AccountSql, updates: readonly RecordUpdate[]): Promise<void> {
+export async function storeRecords(sql: AccountSql, updates: readonly RecordUpdate[]): Promise<void> {
 	for (const [kind, ofKind] of groupBy(updates, (update) => update.kind)) {
 		const kept = ofKind.filter(({ record }) => record).map(({ id, record }) => [id, record]);
 		const dropped = ofKind.filter(({ record }) => !record).map(({ id }) => id);

@@ -120,7 +120,8 @@ export class Runtime {
 		let last = select(this.store.getState());
 		return this.store.subscribe(() => {
 			const value = select(this.store.getState());
-			if (value !== last) void stored.write((last = value));
+			// On a full disk the choice still holds until the app closes.
+			if (value !== last) stored.write((last = value)).catch(() => undefined);
 		});
 	}
 }

@@ -4,10 +4,12 @@ import type { Session } from "../sync/Session";
 import { recordsChanged, syncChanged, type AppStore } from "./state";
 
 /** Fills the store from a session, and keeps it in step. */
-export function mirrorSession({ ledger, loop }: Session, { dispatch, getState }: AppStore): Unsubscribe[] {
+export function mirrorSession({ ledger, loop }: Session, store: AppStore): Unsubscribe[] {
+	const { dispatch } = store;
+
 	function countUnsent(): void {
 		const refused = Array.from(ledger.unsent.values()).filter(({ refusal }) => refusal);
-		const stillNone = refused.length + getState().sync.refused.length === 0;
+		const stillNone = refused.length + store.getState().sync.refused.length === 0;
 		dispatch(syncChanged({ waiting: ledger.unsent.size - refused.length, ...(!stillNone && { refused }) }));
 	}
 

@@ -28,6 +28,8 @@ export class Device {
 	static async open(services: SyncServices): Promise<Device> {
 		const device = new Device(services, await Database.open(await services.openDatabase()));
 		const remembered = await device.credentials.read();
+		// The app may have died half-way through a sign-out.
+		await device.database.eraseCopiesExcept(remembered?.user.id);
 		if (remembered) await device.resume(remembered);
 		void device.revokeSignedOutToken();
 		return device;
@@ -42,9 +44,8 @@ export class Device {
 	/** Erases the user's data from the device, unsent edits included, and revokes the session. */
 	async signOut(session: Session): Promise<void> {
 		await this.credentials.unrevoked.write(session.keeper.tokens.refreshToken);
+		await session.ledger.commit([], { replacing: Array.from(session.ledger.unsent.values()) });
 		await this.leave(session);
-		await this.database.eraseAccount(session.user.id);
-		await storedQueue(this.services.storage, session.user.id).remove();
 		void this.revokeSignedOutToken();
 	}
 
@@ -56,9 +57,7 @@ export class Device {
 				if (isCurrent()) await this.credentials.tokens.write(renewed);
 			},
 			onEnded: () => {
-				// If the credentials cannot be removed, the server refuses them again at the next launch.
-				const announce = (): void => this.events.emit("expired");
-				if (isCurrent()) this.leave(session).then(announce, announce);
+				if (isCurrent()) void this.leave(session).then(() => this.events.emit("expired"));
 			},
 		});
 		const session = await openSession(this.services, user, keeper, this.database.forAccount(user.id));
@@ -68,7 +67,12 @@ export class Device {
 	private async leave(session: Session): Promise<void> {
 		this.session = undefined;
 		await session.close();
-		await this.credentials.remove();
+		// Whatever fails here is made good at the next launch, when the revoked session is refused or swept away.
+		await Promise.allSettled([
+			this.credentials.remove(),
+			this.database.eraseCopiesExcept(),
+			storedQueue(this.services.storage, session.user.id).remove(),
+		]);
 	}
 
 	private async revokeSignedOutToken(): Promise<void> {

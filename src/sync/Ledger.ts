@@ -11,7 +11,7 @@ import {
 import { Mutex } from "async-mutex";
 import { createNanoEvents } from "nanoevents";
 import type { Transact } from "../database/Database";
-import { readBookmark, readRecords, writeBookmark, writeRecords, type Bookmark } from "../database/records";
+import { readBookmark, readRecords, writeBookmark, storeRecords, type Bookmark } from "../database/records";
 import { deleteUnsentEdits, readUnsentEdits, writeUnsentEdits } from "../database/unsentEdits";
 import { Replica, type RecordDelta, type Step } from "./Replica";
 
@@ -143,7 +143,7 @@ export class Ledger {
 		if (updates.length + editCount === 0 && !moved) return;
 
 		await this.transact(async (sql) => {
-			await writeRecords(sql, updates);
+			await storeRecords(sql, updates);
 			await deleteUnsentEdits(sql, removed);
 			await writeUnsentEdits(sql, added);
 			if (moved) await writeBookmark(sql, moved);

@@ -1,3 +1,4 @@
+import { anyTimestampValue } from "@dayjar/domain";
 import { storedJson, type StoredJson } from "../services/storedJson";
 import type { SyncServices } from "../services/types";
 
@@ -21,7 +22,7 @@ export class ServerClock {
 
 	/** The reply's travel time is ignored, which keeps this just behind the server, where no stamp is lowered. */
 	async observe(serverTime: string): Promise<void> {
-		this.offset = Date.parse(serverTime) - this.services.now();
+		this.offset = Date.parse(anyTimestampValue.parse(serverTime)) - this.services.now();
 		if (Math.abs(this.offset - this.storedOffset) < WORTH_STORING_MS) return;
 		this.storedOffset = this.offset;
 		await this.stored.write(this.offset);

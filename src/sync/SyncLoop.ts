@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { createNanoEvents } from "nanoevents";
+import { StorageFailure } from "../database/Database";
 import { ApiFailure } from "../services/api/ApiFailure";
 import type { SyncParts } from "./parts";
 import { pullChanges } from "./pull";
@@ -72,13 +73,20 @@ export class SyncLoop {
 		}
 
 		const cursor = ledger.bookmark?.cursor;
+		const pull = (): Promise<void> =>
+			pullChanges(this.parts, (progress) => this.report({ progress, trouble: null }));
 		try {
-			await pushWaiting(this.parts);
-			await pullChanges(this.parts, (progress) => this.report({ progress, trouble: null }));
+			await pushWaiting(this.parts).catch(async (error: unknown) => {
+				// A push that the server chokes on must not keep other people's edits away as well.
+				if (error instanceof ApiFailure && error.reason === "serverError" && !error.retryAfterMs)
+					await pull();
+				throw error;
+			});
+			await pull();
 		} catch (error) {
-			const fromServer = error instanceof ApiFailure;
-			this.report({ trouble: fromServer ? "offline" : "storage", progress: null });
-			if (this.automatic) this.retryIn(queue.noteFailure(fromServer ? error.retryAfterMs : 0));
+			this.report({ trouble: error instanceof StorageFailure ? "storage" : "offline", progress: null });
+			if (this.automatic)
+				this.retryIn(queue.noteFailure(error instanceof ApiFailure ? error.retryAfterMs : 0));
 			throw error;
 		}
 

@@ -6,7 +6,11 @@ import type { Session } from "./Session";
 const QUIET_MS = 2_000;
 
 /** Collects the notices that wait on the server, once the records that they point to have arrived. */
-export function watchNotices({ api, loop }: Session, onNotice: (notice: Notice) => void): Unsubscribe {
+export function watchNotices(
+	{ api, loop, ledger }: Session,
+	inBackground: () => boolean,
+	onNotice: (notice: Notice) => void,
+): Unsubscribe {
 	let timer: ReturnType<typeof setTimeout> | undefined;
 	let mayBeWaiting = true;
 
@@ -17,15 +21,19 @@ export function watchNotices({ api, loop }: Session, onNotice: (notice: Notice) 
 		);
 	}
 
-	const unsubscribe = loop.events.on("synced", (advanced) => {
+	const stopSynced = loop.events.on("synced", (advanced) => {
 		if (!advanced && !mayBeWaiting) return;
 		mayBeWaiting = false;
 		clearTimeout(timer);
 		timer = setTimeout(collect, QUIET_MS);
 	});
 
+	// A phone stops an app's timers in the background, while its socket may go on for a while.
+	const stopChanged = ledger.events.on("changed", () => inBackground() && collect());
+
 	return () => {
-		unsubscribe();
+		stopSynced();
+		stopChanged();
 		clearTimeout(timer);
 	};
 }

@@ -181,6 +181,14 @@ onEachStore((backend) => {
 		}
 	});
 
+	test("a member who sends a whole record does not beat the owner's earlier move to private", async () => {
+		const id = await owner.add("moneyRecord", { categoryId: family });
+		const record = await member.find("moneyRecord", id);
+		await member.edit("moneyRecord", id, { ...record, amount: 900 });
+		const moved = await owner.edit("moneyRecord", id, { categoryId: null }, { updatedAt: record.updatedAt });
+		expect(moved.record).toMatchObject({ categoryId: null, amount: 900 });
+	});
+
 	test("nobody files money under another's spending category, or moves an item into another's private category", async () => {
 		const secret = await owner.add("category");
 		expect(

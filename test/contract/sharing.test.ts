@@ -178,6 +178,27 @@ onEachStore((backend) => {
 		);
 	});
 
+	test("what was deleted before sharing stays unseen, unless it is revived", async () => {
+		const [owner, guest] = [await registerUser(backend), await registerUser(backend)];
+		const categoryId = await owner.add("category");
+		const eventId = await furnish(owner, categoryId);
+		await owner.edit("event", eventId, { deleted: true });
+		await owner.add("moneyRecord", { categoryId, deleted: true });
+
+		await owner.invite(guest, categoryId);
+		expect(await holdings(guest)).toEqual({ category: 1, membership: 2 });
+		await owner.edit("event", eventId, { deleted: false });
+		expect(await holdings(guest)).toEqual({ category: 1, membership: 2, ...EVENT_WITH_CHILDREN });
+	});
+
+	test("a former member keeps their contributions when the goal is erased with its owner's account", async () => {
+		const { owner, member, family } = await registerCouple(backend);
+		await member.add("contribution", { goalId: await owner.add("goal", { sharedCategoryId: family }) });
+		await member.api.removeMember(family, member.id);
+		await owner.api.deleteAccount();
+		expect(await member.all("contribution")).toMatchObject([{ amount: 1_000, goalName: "Laptop" }]);
+	});
+
 	test("a push does not answer with a record that the same push took out of sight", async () => {
 		const { owner, member, family } = await registerCouple(backend);
 		const id = await member.add("moneyRecord", { categoryId: family });

@@ -1,5 +1,6 @@
 import sirv from "sirv";
 import { buildDevServer } from "../../dev/backend/devServer";
+import { withClient } from "../../dev/backend/localPostgres";
 import { createMemoryStore } from "../../dev/backend/memoryStore";
 import { openPostgresStore } from "../../server/store/postgres";
 import { createHttp } from "../../src/services/api/http";
@@ -9,8 +10,12 @@ export const STORE_KINDS = ["memory", "postgres"] as const;
 export const TOKEN_SECRET = "a secret that only the tests ever use";
 
 /** The real server on a loopback port, with a store of its own and a clock that tests can move. */
-export async function startBackend(kind: (typeof STORE_KINDS)[number], { webBuild, ...options } = {} as any) {
+export async function startBackend(
+	kind: (typeof STORE_KINDS)[number],
+	{ webBuild, dump, ...options } = {} as any,
+) {
 	const database = kind === "postgres" ? await createTestDatabase() : undefined;
+	if (dump) await withClient(database.url, (client) => client.query(dump));
 	const store = database ? await openPostgresStore(database.url) : createMemoryStore();
 	const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
 	const server = await buildDevServer({ store, tokenSecret: TOKEN_SECRET, now: clock.now, ...options });

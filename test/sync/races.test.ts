@@ -1,8 +1,10 @@
 import {
 	DAY_MS,
 	HOUR_MS,
+	leftoverIn,
 	LIMITS,
 	newId,
+	recordPurchase,
 	refileChanges,
 	refusedItems,
 	restoreOccurrence,
@@ -10,6 +12,7 @@ import {
 } from "@dayjar/domain";
 import { beforeEach, expect, test } from "vitest";
 import { StorageFailure } from "../../src/database/Database";
+import { ApiFailure } from "../../src/services/api/ApiFailure";
 import { registerCouple } from "../support/ApiUser";
 import { backendForSuite } from "../support/onEachStore";
 import { sampleFields } from "../support/samples";
@@ -86,7 +89,7 @@ test("B edits offline and is removed meanwhile: B's other edits sync, and the re
 		["moneyRecord"],
 	]);
 	for (const item of items)
-		await b.commit((records) => refileChanges(records, item, own), { replacing: item });
+		await b.commit((records) => refileChanges(records, member.id, item, own), { replacing: item });
 	await b.sync();
 
 	expect(b.unsent).toEqual([]);
@@ -95,6 +98,34 @@ test("B edits offline and is removed meanwhile: B's other edits sync, and the re
 	expect(await member.all("subtask")).toMatchObject([{ eventId: refiledPicnic.id, title: "Bake" }]);
 	expect(await member.all("moneyRecord")).toMatchObject([{ categoryId: own, amount: 500 }]);
 	expect(await owner.all("event")).toMatchObject([{ notes: "", deleted: false }]);
+});
+
+test("a purchase on a goal that was lost meanwhile is refiled with the savings that paid for it", async () => {
+	const goalId = await owner.add("goal", { sharedCategoryId: family });
+	await member.add("contribution", { goalId });
+	await b.sync();
+	const purchase = { amount: 1_000, localDate: "2027-01-07", budgetCategoryId: member.budgets.Fun };
+	await b.commit((records) => recordPurchase(records, member.id, records.get("goal", goalId), purchase));
+	await owner.api.removeMember(family, member.id);
+	await b.sync();
+
+	const [item] = refusedItems(b.unsent);
+	await b.commit((records) => refileChanges(records, member.id, item, null), { replacing: item });
+	await b.sync();
+	expect([b.unsent, b.records.all("goal")]).toEqual([[], []]);
+	expect(leftoverIn(b.records, "2027-01", { userId: member.id, currency: "JPY" })).toMatchObject({
+		expense: 1_000,
+		leftover: 0,
+	});
+});
+
+test("an edit that a proxy finds too large is set aside, and blocks nothing", async () => {
+	a.network = ({ data = "" }, send) =>
+		JSON.stringify(data).length > 3_000 ? Promise.reject(new ApiFailure("requestTooLarge")) : send();
+	for (const length of [10, 4_000, 10]) await a.add("todo", { categoryId: family, note: "x".repeat(length) });
+	await a.sync();
+	expect(await owner.all("todo")).toHaveLength(2);
+	expect(a.unsent).toMatchObject([{ refusal: "tooManyEdits" }]);
 });
 
 test("the device's database write fails: the caller hears of it, and nothing changes", async () => {

@@ -50,6 +50,7 @@ test("another user who signs in on the same device sees and sends nothing of the
 	await expect(device.sync()).rejects.toThrow("sessionEnded");
 	await expect.poll(() => device.secrets.size).toBe(0);
 	expect(device.app.session).toBeUndefined();
+	await expect.poll(() => device.db.all("select json from records")).toEqual([]);
 
 	const other = await registerUser(backend);
 	await device.signIn(other.login);

@@ -5,11 +5,15 @@ import { CHANNELS } from "./signals";
 import { batched, execute } from "./statements";
 
 /**
- * A restored database may be behind the devices' cursors, so it must not recognise them. Restoring
- * a dump gives the table a new object id, and recovering to a point in time starts a new timeline.
+ * A restored database may be behind the devices' cursors, so it must not recognise them. A restored dump
+ * is on another cluster or has a new table id, and recovering to a point in time starts a new timeline.
  */
-const EPOCH = sql<string>`
-	left(md5(concat(user_id, 'feeds'::regclass::oid, left(pg_walfile_name(pg_current_wal_lsn()), 8))), 12)`;
+const EPOCH = sql<string>`left(md5(concat_ws(' ',
+	user_id,
+	(pg_control_system()).system_identifier,
+	'feeds'::regclass::oid,
+	left(pg_walfile_name(pg_current_wal_lsn()), 8)
+)), 12)`;
 
 const LOCK = `
 	select user_id, head from feeds

@@ -29,7 +29,8 @@ export function toApiFailure(error: unknown): unknown {
 	const { response, code } = error;
 	if (!response) return new ApiFailure(code === AxiosError.ETIMEDOUT ? "timeout" : "unreachable");
 
-	const reason = response.data?.reason;
+	// A proxy may have a lower limit than the server.
+	const reason = response.status === 413 ? "requestTooLarge" : response.data?.reason;
 	return new ApiFailure(
 		reason && reason in API_ERRORS ? reason : "serverError",
 		delayIn(response.headers["retry-after"]),

@@ -216,6 +216,7 @@ const money = sql`
 		budget_name varchar(40),
 		budget_icon text,
 		local_date date not null,
+		from_savings boolean not null,
 		note text not null,
 		created_at timestamptz not null
 	);
