@@ -1,2 +1,6 @@
-/** Errors that libraries log in a browser only, about nothing that the app can change. */
-export const LIBRARY_COMPLAINTS = [/BackHandler is not supported on web/, /Accessing element\.ref/];
+/** What react-native-modal makes the platforms log, about nothing that the app can change. */
+export const LIBRARY_COMPLAINTS = [
+	/BackHandler is not supported on web/,
+	/Accessing element\.ref/,
+	/InteractionManager has been deprecated/,
+];

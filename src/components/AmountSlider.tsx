@@ -1,8 +1,9 @@
 import { roundestWithin } from "@dayjar/domain";
 import Slider from "@react-native-community/slider";
-import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useRef, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET, usePalette } from "../theme";
+import Adjustable from "./Adjustable";
 
 interface Props {
 	label: string;
@@ -11,7 +12,7 @@ interface Props {
 	text: string;
 	end: number;
 	step: number;
-	/** Asked when a drag begins: how far it may go. */
+	/** How far it may go just now. */
 	ceiling?: () => number;
 	onDrag: (amount: number) => void;
 	onRelease: (amount: number) => void;
@@ -19,8 +20,9 @@ interface Props {
 
 /** The slider runs in positions, not amounts: it builds an array of all its steps, and on iOS holds a float. */
 const POSITIONS = 1_000;
-/** About four points on a phone. */
+/** A few points on a phone. */
 const FINGER_POSITIONS = 14;
+const SCREEN_READER_STEPS = 20;
 
 export default function AmountSlider({
 	label,
@@ -34,44 +36,57 @@ export default function AmountSlider({
 }: Props): ReactElement {
 	const { accent, border } = usePalette();
 	// While the finger is down the thumb is its own, and a position from outside would make it jump.
-	const [drag, setDrag] = useState<{ from: number; most: number }>();
+	const [held, setHeld] = useState<{ position: number; limit: number }>();
+	const moved = useRef(false);
+
+	const most = (): number => Math.min(end, ceiling?.() ?? end);
 	const positionOf = (value: number): number => Math.min(POSITIONS, Math.ceil((value / end) * POSITIONS));
 
 	function amountAt(position: number): number {
-		const most = drag?.most ?? Math.min(end, ceiling?.() ?? end);
-		if (position >= positionOf(most)) return most;
+		if (position >= positionOf(most())) return most();
 		return Math.min(
-			most,
+			most(),
 			roundestWithin((position / POSITIONS) * end, (FINGER_POSITIONS / POSITIONS) * end, step),
 		);
 	}
 
+	/** Merely touching the thumb must not round an amount that was typed exactly. */
+	const hasMovedTo = (position: number): boolean =>
+		(moved.current ||= Math.abs(position - positionOf(amount)) > FINGER_POSITIONS);
+
+	function adjust(steps: number): void {
+		const stride = Math.max(
+			step,
+			roundestWithin(end / SCREEN_READER_STEPS, end / SCREEN_READER_STEPS / 2, step),
+		);
+		onRelease(Math.max(0, Math.min(most(), (Math.round(amount / stride) + steps) * stride)));
+	}
+
 	return (
-		<Slider
-			aria-label={label}
-			aria-valuemin={0}
-			aria-valuemax={end}
-			aria-valuenow={Math.min(amount, end)}
-			aria-valuetext={text}
-			accessibilityLabel={label}
-			accessibilityValue={{ text }}
-			tapToSeek
-			step={1}
-			maximumValue={POSITIONS}
-			upperLimit={drag ? Math.max(1, positionOf(drag.most)) : POSITIONS}
-			value={drag?.from ?? positionOf(amount)}
-			onSlidingStart={() => setDrag({ from: positionOf(amount), most: Math.min(end, ceiling?.() ?? end) })}
-			// A screen reader changes the value with no drag, and so with no release to follow.
-			onValueChange={(position) => (drag ? onDrag : onRelease)(amountAt(position))}
-			onSlidingComplete={(position) => {
-				setDrag(undefined);
-				onRelease(amountAt(position));
-			}}
-			minimumTrackTintColor={accent.fill}
-			maximumTrackTintColor={border}
-			thumbTintColor={accent.fill}
-			style={styles.slider}
-		/>
+		<Adjustable label={label} now={amount} most={end} text={text} onAdjust={adjust}>
+			<View aria-hidden>
+				<Slider
+					tapToSeek
+					step={1}
+					maximumValue={POSITIONS}
+					upperLimit={held?.limit ?? POSITIONS}
+					value={held?.position ?? positionOf(amount)}
+					onSlidingStart={() => {
+						moved.current = false;
+						setHeld({ position: positionOf(amount), limit: Math.max(1, positionOf(most())) });
+					}}
+					onValueChange={(position) => hasMovedTo(position) && onDrag(amountAt(position))}
+					onSlidingComplete={(position) => {
+						setHeld(undefined);
+						if (hasMovedTo(position)) onRelease(amountAt(position));
+					}}
+					minimumTrackTintColor={accent.fill}
+					maximumTrackTintColor={border}
+					thumbTintColor={accent.fill}
+					style={styles.slider}
+				/>
+			</View>
+		</Adjustable>
 	);
 }
 

@@ -23,6 +23,7 @@ interface Props extends ChipLook {
 	role?: "radio" | "checkbox" | "button";
 	chosen?: boolean;
 	onPress: () => void;
+	onLongPress?: () => void;
 }
 
 const TINT_ALPHA = "26";

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, Platform, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ToastProvider from "toastify-react-native";
 import { layout, PaletteContext, PALETTES, RADIUS, SPACE, themed, usePalette } from "../theme";
@@ -15,27 +16,34 @@ interface Shown {
 
 const ABOVE_TAB_BAR = 92;
 
+function act(action: Shown["onPress"]): void {
+	hideToast();
+	action?.();
+}
+
+/** The library makes a toast one element, whose middle VoiceOver taps, so its button is out of reach there. */
+function actForVoiceOver(action: Shown["onPress"]): void {
+	void AccessibilityInfo.isScreenReaderEnabled().then((reading) => reading && act(action));
+}
+
 export default function ToastHost(): ReactElement {
 	const styles = useThemedStyles();
 	const { bottom } = useSafeAreaInsets();
+	const keyboard = useKeyboardState(({ height }) => height);
 	const inverse = PALETTES[usePalette().scheme === "light" ? "dark" : "light"].violet;
 
 	const draw = ({ text1, text2, onPress }: Shown): ReactElement => (
 		<PaletteContext value={inverse}>
 			<View role="status" style={[layout.row, styles.toast, { backgroundColor: inverse.page }]}>
-				<Label size="label" numberOfLines={4} style={[layout.fill, styles.text]}>
+				<Label
+					size="label"
+					numberOfLines={4}
+					onPress={Platform.OS === "ios" ? () => actForVoiceOver(onPress) : undefined}
+					style={[layout.fill, styles.text]}
+				>
 					{text1}
 				</Label>
-				{text2 ? (
-					<Button
-						look="link"
-						label={text2}
-						onPress={() => {
-							hideToast();
-							onPress?.();
-						}}
-					/>
-				) : null}
+				{text2 ? <Button look="link" label={text2} onPress={() => act(onPress)} /> : null}
 			</View>
 		</PaletteContext>
 	);
@@ -47,7 +55,7 @@ export default function ToastHost(): ReactElement {
 			useModal={false}
 			showProgressBar={false}
 			position="bottom"
-			bottomOffset={bottom + ABOVE_TAB_BAR}
+			bottomOffset={Math.max(bottom + ABOVE_TAB_BAR, keyboard + SPACE.medium)}
 		/>
 	);
 }

@@ -5,6 +5,7 @@ import { LineChart } from "react-native-gifted-charts";
 import { useContentWidth } from "../hooks/useContentWidth";
 import { useWords } from "../i18n";
 import { layout, TEXT_SIZES, themed, usePalette } from "../theme";
+import Adjustable from "./Adjustable";
 import Card from "./Card";
 import { axisFor } from "./chartAxis";
 import Label from "./Label";
@@ -107,18 +108,12 @@ export default function TrendChart({ title, currency, days, amounts, guide }: Pr
 						hideDataPoints2
 					/>
 				</View>
-				<View
-					accessible
-					role="slider"
-					aria-label={title}
-					aria-valuemin={0}
-					aria-valuemax={last}
-					aria-valuenow={shown}
-					aria-valuetext={t("common.onDate", reading)}
-					accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-					onAccessibilityAction={({ nativeEvent }) =>
-						show(shown + (nativeEvent.actionName === "increment" ? 1 : -1))
-					}
+				<Adjustable
+					label={title}
+					now={shown}
+					most={last}
+					text={t("common.onDate", reading)}
+					onAdjust={(steps) => show(shown + steps)}
 					onStartShouldSetResponder={() => true}
 					onResponderGrant={follow}
 					onResponderMove={follow}

@@ -1,8 +1,11 @@
+import type { Change } from "@dayjar/domain";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useWords } from "../i18n";
+import { useSession } from "../store/hooks";
 import { useAttempt } from "./useAttempt";
-import { useDiscardQuestion } from "./useQuestion";
+import { useDiscardQuestion, useQuestion } from "./useQuestion";
 
 /** Resolves to `"stay"` if the user backed out of a question, or there is more to do in the editor. */
 type Conclusion = () => Promise<unknown>;
@@ -19,7 +22,11 @@ export interface Editor {
 export function useEditor<Input extends FieldValues, Output>(
 	form: UseFormReturn<Input, unknown, Output>,
 	onSave: (values: Output) => Promise<unknown>,
+	record?: Pick<Change, "kind" | "id">,
 ): Editor {
+	const { t } = useWords();
+	const { ledger } = useSession();
+	const ask = useQuestion();
 	const navigation = useNavigation();
 	const mayDiscard = useDiscardQuestion();
 	const { isDirty } = useFormState({ control: form.control });
@@ -40,13 +47,22 @@ export function useEditor<Input extends FieldValues, Output>(
 		});
 	}
 
+	async function saveUnlessDeleted(values: Output): Promise<unknown> {
+		if (record && ledger.records.get(record.kind, record.id)?.deleted) {
+			const choices = [{ value: true, label: t("common.restoreAndSave") }];
+			if (!(await ask({ title: t("common.deletedMeanwhile"), choices }))) return "stay";
+			await ledger.commit([{ ...record, fields: { deleted: false } }]);
+		}
+		return onSave(values);
+	}
+
 	const save = (): void =>
 		conclude(
 			() =>
 				new Promise((resolve, reject) => {
 					form
 						.handleSubmit(
-							(values) => resolve(onSave(values)),
+							(values) => resolve(saveUnlessDeleted(values)),
 							() => resolve("stay"),
 						)()
 						.catch(reject);

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useAttempt, type Attempt } from "./useAttempt";
 
@@ -9,6 +9,8 @@ export interface SheetControl {
 	onHidden: () => void;
 	/** A sheet that is a screen of its own draws inside that screen, and needs no native modal. */
 	isRoute?: boolean;
+	/** Set while another screen lies over the sheet, which still gets Android's back button. */
+	closeCover?: () => void;
 }
 
 /** For a sheet that opens when it is mounted. `onClosed` is the moment to unmount it. */
@@ -35,13 +37,16 @@ export interface RouteSheetControl extends SheetControl, Attempt {
 
 export function useRouteSheet(): RouteSheetControl {
 	const navigation = useNavigation();
-	const sheet = useSheet(() => navigation.goBack());
+	const goBack = (): void => navigation.goBack();
+	const closeCover = useIsFocused() ? undefined : goBack;
+	const sheet = useSheet(goBack);
 	const attempt = useAttempt();
 	// A tap on a sheet that is already sliding away must not save a second time.
 	return {
 		...sheet,
 		...attempt,
 		isRoute: true,
+		closeCover,
 		leaving: attempt.busy || !sheet.visible,
 		run: (work) => sheet.visible && attempt.run(work),
 	};

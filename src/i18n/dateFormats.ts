@@ -34,7 +34,8 @@ export interface DateFormats {
 export function createDateFormats(language: Language, system: SystemSettings): DateFormats {
 	const { region, today, timeZone, uses24Hours } = system;
 	const locale = language === "ja" || MONTH_FIRST_REGIONS.includes(region) ? language : "en-GB";
-	const hourCycle = uses24Hours === null ? undefined : uses24Hours ? "h23" : "h12";
+	const chosenCycle = uses24Hours ? "h23" : "h12";
+	const hourCycle = uses24Hours === null ? undefined : chosenCycle;
 	const formatters = new Map<string, Intl.DateTimeFormat>();
 	// On phones Intl is a polyfill, far too slow to ask again for every cell of every render.
 	const texts = new Map<string, string>();
@@ -56,7 +57,8 @@ export function createDateFormats(language: Language, system: SystemSettings): D
 	const inOtherYear = (date: string): boolean => date.slice(0, 4) !== today.slice(0, 4);
 	const time = (minutes: number): string => format(minutes * MINUTE_MS, "time");
 	return {
-		day: (day, style = "medium") => format(day, style, inOtherYear(day)),
+		day: (day, style = "medium") =>
+			format(day, language === "ja" && style === "long" ? "medium" : style, inOtherYear(day)),
 		dayOfYear: (day) => format(day, "dayOfYear"),
 		month: (month) => format(`${month}-01`, "month", inOtherYear(month)),
 		monthAndYear: (month) => format(`${month}-01`, "month", true),

@@ -54,7 +54,8 @@ export function createMoneyFormats(language: Language, system: SystemSettings, o
 			const major = Math.abs(amount) / 10 ** decimalsOf(currency);
 			const [size, mark] = MAGNITUDES[language].find(([each]) => major >= each * 0.9995) ?? [1, ""];
 			const scaled = major / size;
-			const places = scaled >= 10 ? 0 : size > 1 ? 1 : decimalsOf(currency);
+			const placesBelowTen = size > 1 ? 1 : decimalsOf(currency);
+			const places = scaled >= 10 ? 0 : placesBelowTen;
 			const figure = scaled.toFixed(places).replace(/\.0+$/, "").replace(".", decimalMark(locale));
 			return (amount < 0 ? "−" : "") + figure + mark;
 		},

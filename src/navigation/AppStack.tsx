@@ -57,6 +57,9 @@ const SHEET: NativeStackNavigationOptions = {
 	contentStyle: { backgroundColor: "transparent" },
 };
 
+/** Sliding a finger along a chart must not count as swiping back. */
+const WITH_CHART: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+
 export default function AppStack({ signedIn }: { signedIn: boolean }): ReactElement {
 	return (
 		<Stack.Navigator
@@ -72,7 +75,7 @@ export default function AppStack({ signedIn }: { signedIn: boolean }): ReactElem
 					<Stack.Screen name="MoneyRecords" component={MoneyRecordsScreen} />
 					<Stack.Screen name="Household" component={HouseholdScreen} />
 					<Stack.Screen name="SpendingCategories" component={SpendingCategoriesScreen} />
-					<Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
+					<Stack.Screen name="GoalDetail" component={GoalDetailScreen} options={WITH_CHART} />
 					<Stack.Screen name="GoalPriority" component={GoalPriorityScreen} />
 					<Stack.Screen name="NotSynced" component={NotSyncedScreen} />
 					<Stack.Group screenOptions={{ presentation: "modal" }}>

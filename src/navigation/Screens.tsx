@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import AboveModals from "../components/AboveModals";
 import ToastHost from "../components/ToastHost";
 import Celebration from "../screens/modules/WishList/components/Celebration";
 import { SessionContext, useAppState, useRuntime } from "../store/hooks";
@@ -22,8 +23,10 @@ export default function Screens(): ReactElement {
 			<NavigationContainer theme={navigationTheme(palette)} documentTitle={{ enabled: false }}>
 				<AppStack signedIn={session !== undefined} />
 			</NavigationContainer>
-			{session && <Celebration />}
-			<ToastHost />
+			<AboveModals>
+				{session && <Celebration />}
+				<ToastHost />
+			</AboveModals>
 		</SessionContext>
 	);
 }

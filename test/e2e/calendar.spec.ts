@@ -105,13 +105,37 @@ test("the month turns by chevron, swipe and picker, and Today comes back", async
 	await expect(phone.day(TODAY)).toBeVisible();
 });
 
+test("a long press shows only that category, Day Detail says so, and Show all brings the rest back", async ({
+	openPhone,
+	user,
+}) => {
+	for (const name of ["Study", "Work", "Club"])
+		await user.add("event", { categoryId: await user.add("category", { name }) });
+	const phone = await openPhone(user);
+	await phone.role("checkbox", "Work").click({ delay: 1_000 });
+	await expect(phone.day(TODAY)).toHaveAccessibleName("Thursday, January 7, Today, Work");
+
+	await phone.day(TODAY).click();
+	await expect(phone.text("2 categories are hidden")).toBeVisible();
+	await phone.tap("Show all");
+	await expect(phone.text("Lecture")).toHaveCount(3);
+});
+
+test("a tap outside a sheet closes it", async ({ openPhone, user }) => {
+	const phone = await openPhone(user);
+	await phone.tap("Add");
+	await phone.button("Event").hover();
+	await phone.page.mouse.click(195, 150);
+	await expect(phone.role("dialog")).toBeHidden();
+});
+
 test("today rolls over at midnight", async ({ openPhone, user }) => {
 	const phone = await openPhone(user);
 	await phone.page.clock.fastForward("14:01:00");
 	await expect(phone.day(TOMORROW)).toHaveAccessibleName(/Today/);
 });
 
-test("the one-line field adds to-dos and keeps the focus", async ({ openPhone, user }) => {
+test("the one-line field adds to-dos, keeps the focus and loses no text", async ({ openPhone, user }) => {
 	await user.add("category");
 	const phone = await openPhone(user);
 	await phone.day(TOMORROW).click();
@@ -119,6 +143,11 @@ test("the one-line field adds to-dos and keeps the focus", async ({ openPhone, u
 	await expect(phone.role("checkbox")).toHaveCount(2);
 	await expect(phone.text("<b>%{name}</b>")).toBeVisible();
 	await expect(phone.field("Add a to-do")).toBeFocused();
+
+	await phone.fill({ "Add a to-do": "Never entered" });
+	await phone.tap("Next day");
+	await phone.tap("Previous day");
+	await expect(phone.role("checkbox", "Never entered")).toBeVisible();
 });
 
 test("the event editor keeps the length, explains a bad end, asks before discarding and saves once", async ({

@@ -103,7 +103,7 @@ test("a bar opens its records, where one is edited and copied to another date", 
 
 	await phone.tap(/^Rice/);
 	await phone.tap("Copy to another date");
-	await expect(phone.role("heading", "New expense")).toBeVisible();
+	await expect(phone.role("heading", "Copy to another date")).toBeVisible();
 	await phone.fill({ Date: TOMORROW });
 	await phone.save();
 	await expect(phone.button("Rice Groceries −¥1,200")).toHaveCount(2);
@@ -117,7 +117,7 @@ test("a spending category is added, and another is deleted by moving its records
 	await user.add("moneyRecord");
 	const phone = await openPhone(user);
 	await phone.tab("Money");
-	await phone.tap("Categories");
+	await phone.tap("Edit list");
 	await phone.tap("New spending category");
 	await phone.fill({ Name: "Coffee" });
 	await phone.choose("☕");

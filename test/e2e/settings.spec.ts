@@ -115,6 +115,6 @@ test("name, theme, first day and language are kept across a restart", async ({ o
 	await phone.page.reload();
 
 	await expect(phone.role("heading", "ようこそ、Akikoさん")).toHaveCSS("color", "rgb(217, 224, 238)");
-	await expect(phone.day(TODAY)).toHaveAccessibleName("1月7日木曜日, 今日");
+	await expect(phone.day(TODAY)).toHaveAccessibleName("1月7日(木), 今日");
 	await expect(phone.page.getByTestId(/^day-/).first()).toHaveText("28");
 });

@@ -119,6 +119,23 @@ test("a change that arrives while an editor is open wipes neither the typing nor
 		.toMatchObject({ title: "Renamed", notes: "Half a thought" });
 });
 
+test("saving what another member has just deleted offers to restore it", async ({ openPhone, backend }) => {
+	const { owner, member, family } = await registerCouple(backend);
+	const todoId = await owner.add("todo", { categoryId: family });
+	const phone = await openPhone(member);
+	await phone.tap(/^Buy milk/);
+	await phone.fill({ Note: "Oat, please" });
+
+	const heard = phone.page.waitForResponse(async (response) =>
+		(await response.text()).includes('"deleted":true'),
+	);
+	await owner.edit("todo", todoId, { deleted: true });
+	await heard;
+	await phone.tap("Save");
+	await phone.answer("Restore it and save");
+	await expect.poll(() => owner.find("todo", todoId)).toMatchObject({ deleted: false, note: "Oat, please" });
+});
+
 test("members see who ticked a to-do, fill a goal together live, and each record their part of the purchase", async ({
 	openPhone,
 	backend,
@@ -146,15 +163,15 @@ test("members see who ticked a to-do, fill a goal together live, and each record
 	await expect(a.role("progressbar", "Laptop")).toHaveAttribute("aria-valuenow", "65");
 
 	for (const [phone, opener, part] of [
-		[a, "Bought it", "4,000"],
-		[b, "Record my part", "2,500"],
+		[a, "Bought it", "4000"],
+		[b, "Record my part", "2500"],
 	] as const) {
 		await phone.tap(opener);
 		await expect(phone.field("You paid")).toHaveValue(part);
 		await phone.choose("Shopping");
 		await phone.answer("Record the expense");
 	}
-	await expect(a.testId("saved")).toHaveText("¥0");
+	await expect(a.text("¥6,500 paid from savings")).toBeVisible();
 });
 
 test("a goal with another's money can only be archived, and a member who leaves can still take theirs out", async ({

@@ -81,8 +81,8 @@ test("a split is adjusted by slider and by typing, never passes the leftover, an
 	await phone.tap("Evenly");
 	for (const [name, share] of [
 		["Socks", "100"],
-		["Laptop", "1,450"],
-		["Trip", "1,450"],
+		["Laptop", "1450"],
+		["Trip", "1450"],
 	])
 		await expect(phone.field(`Amount for ${name}`)).toHaveValue(share);
 
@@ -90,7 +90,7 @@ test("a split is adjusted by slider and by typing, never passes the leftover, an
 	await expect(phone.testId("remaining")).toHaveText("¥450");
 	await finger.release();
 	await (await phone.slide(phone.role("slider", "Share for Trip"), 1)).release();
-	await expect(phone.field("Amount for Trip")).toHaveValue("1,900");
+	await expect(phone.field("Amount for Trip")).toHaveValue("1900");
 
 	await phone.fill({ "Amount for Laptop": "1001" });
 	await expect(phone.role("alert")).toHaveText("Only ¥1,000 is left to allocate.");
@@ -112,7 +112,7 @@ test("goals are ordered by priority, which the split follows", async ({ user }) 
 	await phone.back();
 	await phone.tap("Allocate leftover");
 	await phone.tap("By priority");
-	await expect(phone.field("Amount for Trip")).toHaveValue("3,000");
+	await expect(phone.field("Amount for Trip")).toHaveValue("3000");
 });
 
 test("a late expense shows as over-allocated, and can be taken back", async ({ user }) => {

@@ -14,13 +14,16 @@ afterEach(() => jest.restoreAllMocks());
 
 const onServer = (kind, records) => waitFor(async () => expect(await user.all(kind)).toMatchObject(records));
 
-/** Answers the platform's own picker with a reading of its UTC clock. */
+/** Answers the platform's own picker with an instant. */
 async function pick(label: RegExp, reading: string) {
 	const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => undefined);
 	await tap(label);
 	if (Platform.OS === "android") {
 		const [options] = open.mock.lastCall;
-		expect(options).toMatchObject({ timeZoneName: "UTC", is24Hour: true });
+		expect(options).toMatchObject({
+			timeZoneName: options.mode === "date" ? "Asia/Tokyo" : "UTC",
+			is24Hour: true,
+		});
 		act(() => options.onValueChange({}, new Date(reading)));
 	} else {
 		fireEvent(await screen.findByTestId("system-picker"), "change", {
@@ -40,7 +43,7 @@ test("an event made with the system's pickers shows on the calendar and reaches 
 	await tap("Add");
 	await tap("Event");
 	await fill("Title", "Exam");
-	await pick(/^Start date/, "2027-01-20T00:00Z");
+	await pick(/^Start date/, "2027-01-20T00:30+09:00");
 	await pick(/^Start time/, "2027-01-07T14:30Z");
 	await tap("Save");
 
@@ -64,7 +67,7 @@ test("when the device's database write fails, the editor says so and keeps the i
 
 	phone.diskFull = false;
 	await tap("Save");
-	expect(await screen.findByRole("slider", { name: "Balance" })).toHaveAccessibilityValue({
+	expect(await screen.findByRole("adjustable", { name: "Balance" })).toHaveAccessibilityValue({
 		text: "−¥1,280 on Jan 7",
 	});
 	await onServer("moneyRecord", [{ amount: 1_280 }]);
@@ -93,11 +96,15 @@ test("a screen reader moves an allocation slider, and going back asks in a sheet
 	await launchApp(user);
 	await tap("Wish list", "tab");
 	await tap("Allocate leftover");
-	fireEvent(await screen.findByLabelText("Share for Laptop"), "valueChange", 1_000);
+	fireEvent(await screen.findByLabelText("Share for Laptop"), "accessibilityAction", {
+		nativeEvent: { actionName: "increment" },
+	});
 
 	await goBack();
 	await tap("Keep editing");
 	await gone("Discard your changes?");
+	expect(screen.getByLabelText("Amount for Laptop")).toHaveDisplayValue("200");
+	await tap("By priority");
 	await tap("Allocate ¥3,000");
 	expect(await screen.findByText("Goal reached!")).toBeOnTheScreen();
 	await onServer("contribution", [{ amount: 3_000, fromLeftoverMonth: "2027-01" }]);

@@ -9,6 +9,17 @@ jest.mock(
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// The preset's Modal never reports that it is gone, as the real one does on iOS.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+	const { createElement, useEffect, useEffectEvent } = require("react");
+	function Modal({ visible, onDismiss, ...props }) {
+		const reportGone = useEffectEvent(() => onDismiss?.());
+		useEffect(() => void (visible || reportGone()), [visible]);
+		return visible && createElement("Modal", props);
+	}
+	return { __esModule: true, default: Modal };
+});
+
 // Android's pickers look their native modules up as soon as they are imported.
 Object.assign(NativeModules, {
 	RNCDatePicker: {},

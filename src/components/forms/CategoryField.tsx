@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useWords } from "../../i18n";
 import { useAppState } from "../../store/hooks";
 import { selectCategories } from "../../store/selectors";
+import Chip from "../Chip";
 import ChipChoice from "../ChipChoice";
 import Field from "./Field";
 import NewOptionChip from "./NewOptionChip";
@@ -15,6 +16,8 @@ interface Props<Values extends FieldValues> extends FieldBinding<Values> {
 	noneLabel?: string;
 }
 
+const MOST_FOLDED = 5;
+
 export default function CategoryField<Values extends FieldValues>({
 	label,
 	noneLabel,
@@ -25,7 +28,11 @@ export default function CategoryField<Values extends FieldValues>({
 	const categories = useAppState(selectCategories);
 	const { value, onChange, error } = useField(binding);
 	const chosen = categories.find(({ id }) => id === value);
-	const options = categories.map(({ id, name, color, isShared }) => ({
+	const [unfolded, setUnfolded] = useState(categories.length <= MOST_FOLDED + 2);
+	const shown = categories.filter(
+		(category, place) => unfolded || place < MOST_FOLDED || category === chosen,
+	);
+	const options = shown.map(({ id, name, color, isShared }) => ({
 		value: id,
 		label: name,
 		color,
@@ -44,6 +51,13 @@ export default function CategoryField<Values extends FieldValues>({
 				value={value}
 				onChange={onChange}
 			>
+				{!unfolded && (
+					<Chip
+						icon="chevron-down"
+						label={t("common.showMore", { count: categories.length - shown.length })}
+						onPress={() => setUnfolded(true)}
+					/>
+				)}
 				<NewOptionChip
 					existing={categories}
 					onCreate={(categoryId) => navigation.navigate("CategoryEditor", { categoryId })}

@@ -10,6 +10,7 @@ import DoneSheet from "../sheets/DoneSheet";
 import Touch from "../Touch";
 import PickerFace from "./PickerFace";
 
+const NOON = 12 * 60;
 const YEARS = {
 	minimumDate: new Date(Date.UTC(LIMITS.firstYear, 0, 2)),
 	maximumDate: new Date(Date.UTC(LIMITS.lastYear, 11, 30)),
@@ -28,14 +29,15 @@ export default function SystemDateTimeInput({
 	const system = useAppState((state) => state.system);
 	const [open, setOpen] = useState(false);
 
-	// The picker runs in UTC, where every wall-clock time exists exactly once.
+	// Times are picked in UTC, where each exists exactly once. Dates are picked at local noon, so "today" is right.
+	const [timeZone, shown] = mode === "date" ? [system.timeZone, { ...value, minutes: NOON }] : ["UTC", value];
 	const picker = {
 		...(mode === "date" && YEARS),
 		mode,
-		timeZoneName: "UTC",
-		value: new Date(instantOf(value, "UTC")),
+		timeZoneName: timeZone,
+		value: new Date(instantOf(shown, timeZone)),
 		onValueChange(_: unknown, picked: Date): void {
-			const { day, minutes } = localTimeAt(picked.getTime(), "UTC");
+			const { day, minutes } = localTimeAt(picked.getTime(), timeZone);
 			onChange(mode === "date" ? { ...value, day } : { ...value, minutes });
 		},
 	};
@@ -58,7 +60,9 @@ export default function SystemDateTimeInput({
 						{...picker}
 						testID="system-picker"
 						display={mode === "date" ? "inline" : "spinner"}
-						locale={language === system.language ? undefined : language}
+						locale={
+							language === system.language ? undefined : [language, system.region].filter(Boolean).join("-")
+						}
 						themeVariant={scheme}
 						accentColor={accent.ink}
 					/>

@@ -14,5 +14,5 @@ export const amountSchema = (words: Words, currency: string): z.ZodType<number, 
 		const parsed = words.money.parse(text, currency);
 		if (parsed.ok) return parsed.amount;
 		context.addIssue(describeAmountProblem(words, parsed.reason, currency));
-		return z.NEVER;
+		return 0;
 	});

@@ -17,8 +17,10 @@ export interface FieldBinding<
 }
 
 /** The domain's schemas name a problem by its code. A form's own checks give their message ready-made. */
-export const describeProblem = (message: string | undefined, t: Translate): string | undefined =>
-	isValueProblem(message) ? t(`errors.value.${message}`) : message;
+export function describeProblem(message: string | undefined, t: Translate): string | undefined {
+	const [code, limit = ""] = message?.split(" ") ?? [];
+	return isValueProblem(code) ? t(`errors.value.${code}`, { limit }) : message;
+}
 
 export function useField<Values extends FieldValues, Name extends FieldPath<Values>>(
 	binding: FieldBinding<Values, Name>,

@@ -24,7 +24,7 @@ export default function MonthSheet({ month, onPick, onClosed }: Props): ReactEle
 	return (
 		<Sheet control={sheet} title={t("common.chooseMonth")}>
 			<Stepper previousLabel={t("common.previousYear")} nextLabel={t("common.nextYear")} onStep={stepYear}>
-				<Label size="title">{january.slice(0, 4)}</Label>
+				<Label size="title">{t("common.year", { year: january.slice(0, 4) })}</Label>
 			</Stepper>
 			<View style={styles.grid}>
 				{Array.from({ length: 12 }, (_, index) => shiftMonth(january, index)).map((each) => (

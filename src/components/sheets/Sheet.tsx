@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +9,8 @@ import { useWords } from "../../i18n";
 import { layout, RADIUS, SPACE, themed } from "../../theme";
 import IconButton from "../IconButton";
 import Label from "../Label";
+import { hideToast } from "../toast";
+import { useFocusInView } from "./useFocusInView";
 
 export interface SheetProps extends PropsWithChildren {
 	control: SheetControl;
@@ -21,6 +23,9 @@ export interface SheetProps extends PropsWithChildren {
 	holdsList?: boolean;
 	onDismiss?: () => void;
 }
+
+/** In landscape, the keyboard leaves room for the field and nothing else. */
+const SHORT_WINDOW = 500;
 
 export default function Sheet({
 	control,
@@ -37,15 +42,22 @@ export default function Sheet({
 	const { top, bottom } = useSafeAreaInsets();
 	const duration = useReducedMotion() ? 1 : 220;
 	const dismiss = onDismiss ?? (() => control.close());
+	// `onModalHide` comes before iOS has taken a native modal down, when it would still refuse the next one.
+	const hiddenEvent = Platform.OS === "ios" && !control.isRoute ? "onDismiss" : "onModalHide";
+	const cramped = useKeyboardState(({ isVisible }) => isVisible) && height < SHORT_WINDOW;
+	const body = useRef<ScrollView>(null);
+	useFocusInView(() => body.current);
+	// An earlier toast would lie over the sheet's controls, with its Undo under the finger.
+	useEffect(hideToast, []);
 
 	return (
 		<Modal
 			isVisible={control.visible}
 			coverScreen={!control.isRoute}
 			aria-label={control.isRoute ? undefined : title}
-			onModalHide={control.onHidden}
-			onBackdropPress={dismiss}
-			onBackButtonPress={dismiss}
+			{...{ [hiddenEvent]: control.onHidden }}
+			useNativeDriver={Platform.OS !== "web"}
+			onBackButtonPress={control.closeCover ?? dismiss}
 			deviceWidth={width}
 			// Android leaves its system bars out of the window's height.
 			deviceHeight={height + top + bottom}
@@ -57,7 +69,18 @@ export default function Sheet({
 			backdropTransitionOutTiming={duration}
 			style={styles.modal}
 		>
-			<KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + SPACE.large }]}>
+			<KeyboardAvoidingView
+				behavior="padding"
+				keyboardVerticalOffset={-bottom}
+				style={[styles.stage, { paddingTop: top + SPACE.large }]}
+			>
+				<Pressable
+					accessible={false}
+					focusable={false}
+					tabIndex={-1}
+					onPress={dismiss}
+					style={StyleSheet.absoluteFill}
+				/>
 				<View
 					role={control.isRoute ? "dialog" : "group"}
 					aria-label={title}
@@ -65,7 +88,7 @@ export default function Sheet({
 					onAccessibilityEscape={dismiss}
 					style={[layout.column, styles.sheet, { paddingBottom: bottom }]}
 				>
-					<View style={[layout.row, styles.titleRow]}>
+					<View style={[layout.row, styles.titleRow, cramped && styles.hidden]}>
 						<Label role="heading" size="section" style={layout.fill}>
 							{title}
 						</Label>
@@ -75,11 +98,11 @@ export default function Sheet({
 					{holdsList ? (
 						children
 					) : (
-						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+						<ScrollView ref={body} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
 							{children}
 						</ScrollView>
 					)}
-					{footer ? <View style={styles.footer}>{footer}</View> : null}
+					{footer ? <View style={[styles.footer, cramped && styles.hidden]}>{footer}</View> : null}
 				</View>
 			</KeyboardAvoidingView>
 		</Modal>
@@ -88,7 +111,8 @@ export default function Sheet({
 
 const useThemedStyles = themed(({ page }) => ({
 	modal: { margin: 0 },
-	stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+	hidden: { display: "none" },
+	stage: { flex: 1, justifyContent: "flex-end" },
 	sheet: {
 		flexShrink: 1,
 		backgroundColor: page,

@@ -46,4 +46,7 @@ export default {
 	newTodo: "New to-do",
 	editTodo: "Edit to-do",
 	todoExample: "What needs doing?",
+	showAll: "Show all",
+	hiddenCategories: { one: "1 category is hidden", other: "%{count} categories are hidden" },
+	money: "Money",
 } as const;

@@ -50,4 +50,7 @@ export default {
 	tryAgain: "Try again",
 	undo: "Undo",
 	you: "You",
+	deletedMeanwhile: "This was deleted while you were editing",
+	restoreAndSave: "Restore it and save",
+	year: "%{year}",
 } as const;

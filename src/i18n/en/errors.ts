@@ -8,7 +8,7 @@ export default {
 	databaseTooNew: "A newer version of Dayjar wrote the data on this device. Update the app to open it.",
 	value: {
 		required: "Fill this in.",
-		tooLong: "This is too long. Shorten it a little.",
+		tooLong: "Use at most %{limit} characters.",
 		badCharacter: "This holds a character that cannot be saved.",
 		dateOutOfRange: "Choose a date from 1900 to 2200.",
 		endBeforeStart: "The end is before the start.",
@@ -35,6 +35,7 @@ export default {
 		ownerOnly: "Only its owner can change that.",
 		unchangeable: "That cannot be changed once it is saved.",
 		categoryDeleted: "Its category has been deleted.",
+		changedMeanwhile: "It was changed elsewhere meanwhile. Look at it again, and make your change anew.",
 		tooManySubtasks: "An event holds at most 100 subtasks.",
 		wrongCurrency: "The goal is in another currency.",
 		overdrawn: "That would take more out of the goal than you have in it.",

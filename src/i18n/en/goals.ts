@@ -126,4 +126,11 @@ export default {
 	reopen: "Put back on the wish list",
 	cannotDelete: "This goal cannot be deleted",
 	whereTo: "It holds %{amount}. Where should that go?",
+	noLongerOpen: "This goal has just been archived, deleted or made private. Nothing was added.",
+	unshareTitle: "Change who shares this goal?",
+	unshareMessage:
+		"Others have money in it. Whoever stops seeing the goal keeps their money and can take it out.",
+	paidFromSavings: "%{amount} paid from savings",
+	stillInGoal: "%{amount} is still in this goal.",
+	allocateFrom: "Allocate %{amount} from %{month}",
 } as const;

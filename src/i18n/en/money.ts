@@ -21,7 +21,7 @@ export default {
 	records: "Records",
 	seeAll: "See all %{count}",
 	budgets: "Budgets",
-	manage: "Categories",
+	manage: "Edit list",
 	categories: "Money categories",
 	recordsOf: "Records in %{name}",
 	spentOf: "%{spent} of %{limit}",
@@ -64,4 +64,5 @@ export default {
 	othersRecord: "This is %{name}’s record, in %{budget}. You can correct its amount, date and note.",
 	moveRecords: { one: "Choose where its record goes.", other: "Choose where its %{count} records go." },
 	lastCategory: "The last category of its kind cannot be deleted.",
+	paidFromSavings: "This was paid from a goal. Deleting it returns the savings there.",
 } as const;

@@ -58,6 +58,8 @@ export default {
 	},
 	outcome: "%{sentence} · from %{date}",
 	saveTitle: "Save changes to",
+	noScope:
+		"This date lies past the end of the series. Move it first, and change the category or the repeat afterwards.",
 	deleteTitle: "Delete repeating event",
 	dropTitle: { one: "Drop 1 skipped or changed date?", other: "Drop %{count} skipped or changed dates?" },
 	dropMessage: {
@@ -77,4 +79,6 @@ export default {
 	stopKeepsHistory: "Earlier days keep their ticks.",
 	deleteEveryDay: "Delete every day",
 	stopped: "Stopped “%{name}”",
+	reschedules: "This changes every day from %{date} on. Days already ticked stay.",
+	rescheduled: "Rescheduled “%{name}”",
 } as const;

@@ -53,4 +53,7 @@ export default {
 	tryAgain: "再試行",
 	undo: "元に戻す",
 	you: "自分",
+	deletedMeanwhile: "編集中にほかの端末で削除されました",
+	restoreAndSave: "復元して保存",
+	year: "%{year}年",
 } satisfies Translation<typeof en>;

@@ -11,7 +11,7 @@ export default {
 	databaseTooNew: "この端末のデータは新しいバージョンのDayjarで保存されています。アプリを更新してください。",
 	value: {
 		required: "入力してください。",
-		tooLong: "長すぎます。少し短くしてください。",
+		tooLong: "%{limit}文字以内で入力してください。",
 		badCharacter: "保存できない文字が含まれています。",
 		dateOutOfRange: "1900〜2200年の日付を選んでください。",
 		endBeforeStart: "終了が開始より前になっています。",
@@ -38,11 +38,12 @@ export default {
 		ownerOnly: "この変更はオーナーだけができます。",
 		unchangeable: "保存後は変更できない項目です。",
 		categoryDeleted: "カテゴリが削除されています。",
+		changedMeanwhile: "別の端末で先に変更されました。内容を確認して、もう一度変更してください。",
 		tooManySubtasks: "サブタスクは100件までです。",
 		wrongCurrency: "目標の通貨と異なります。",
 		overdrawn: "目標にある自分の残高を超えてしまいます。",
 		holdsOthersMoney: "ほかの人のお金が入っているため、アーカイブのみできます。",
-		pastLeftover: "その月の残りを超えています。",
+		pastLeftover: "その月の余りを超えています。",
 		tooManyEdits: "一度に変更できる件数を超えています。",
 	},
 	request: {

@@ -6,7 +6,7 @@ export default {
 	expense: "支出",
 	expenses: "支出",
 	net: "収支",
-	leftover: "残り",
+	leftover: "余り",
 	thisMonth: "今月",
 	unchanged: "増減なし",
 	comparedWith: "矢印は%{month}との比較です。",
@@ -64,4 +64,5 @@ export default {
 	othersRecord: "%{name}さんの記録（%{budget}）です。金額・日付・メモを修正できます。",
 	moveRecords: "%{count}件の記録の移動先を選んでください。",
 	lastCategory: "最後の費目は削除できません。",
+	paidFromSavings: "目標の貯金から支払った記録です。削除すると貯金は目標に戻ります。",
 } satisfies Translation<typeof en>;

@@ -35,8 +35,8 @@ export default {
 	ending: {
 		label: "繰り返しの終了",
 		never: "なし",
-		date: "日付で",
-		count: "回数で",
+		date: "日付を指定",
+		count: "回数を指定",
 	},
 	lastDate: "最終日",
 	endOnDate: "終了日を決める",
@@ -61,6 +61,8 @@ export default {
 	},
 	outcome: "%{date}から・%{sentence}",
 	saveTitle: "変更する範囲",
+	noScope:
+		"この日付は繰り返しの終了より後です。先に日付だけを変更してから、カテゴリや繰り返しを変更してください。",
 	deleteTitle: "繰り返しの予定を削除",
 	dropTitle: "スキップ・変更した%{count}件を破棄しますか？",
 	dropMessage: "新しいルールには、その日付が含まれません。",
@@ -73,8 +75,10 @@ export default {
 	restoreDate: "%{date}を復元",
 	todoHint: "%{sentence}。チェックは日ごとに記録されます。",
 	deleteTodoTitle: "繰り返しのToDoを削除",
-	stopFrom: "%{date}以降をやめる",
+	stopFrom: "%{date}以降を削除",
 	stopKeepsHistory: "それより前のチェックは残ります。",
 	deleteEveryDay: "すべての日を削除",
 	stopped: "「%{name}」を終了しました",
+	reschedules: "%{date}以降のすべての日が変更されます。チェック済みの日はそのまま残ります。",
+	rescheduled: "「%{name}」の予定を変更しました",
 } satisfies Translation<typeof en>;

@@ -6,7 +6,10 @@ import { phoneCalendar } from "./deviceCalendar";
 jest.mock("expo-calendar", () => ({
 	EntityTypes: { EVENT: "event" },
 	getCalendarPermissions: jest.fn(),
-	getCalendars: jest.fn(async () => [{ id: "1", title: "Home", color: "#FF2968", source: {} }]),
+	getCalendars: jest.fn(async () => [
+		{ id: "1", title: "Home", color: "#FF2968", source: {} },
+		{ id: "2", title: "Hidden", isVisible: false },
+	]),
 	listEvents: jest.fn(),
 }));
 
@@ -30,9 +33,9 @@ test.each([
 	]);
 });
 
-test("every occurrence of a repeat is kept, though they share an id and may have no title", async () => {
+test("every occurrence of a repeat is kept, though they share an id, lack a title or use other digits", async () => {
 	const at = (startDate) => ({ startDate, endDate: startDate, title: null });
-	expect(await read("UTC", at("2027-03-01T09:00:00.000Z"), at("2027-03-08T09:00:00.000Z"))).toMatchObject([
+	expect(await read("UTC", at("2027-03-01T09:00:00.000Z"), at("۲۰۲۷-۰۳-۰۸T۰۹:۰۰:۰۰.۰۰۰Z"))).toMatchObject([
 		{ sourceEventId: "7", title: "", startAt: "2027-03-01T09:00:00.000Z" },
 		{ sourceEventId: "7", title: "", startAt: "2027-03-08T09:00:00.000Z" },
 	]);

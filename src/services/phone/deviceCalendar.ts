@@ -8,9 +8,17 @@ const ACCESS: Record<string, CalendarAccess> = { granted: "granted", undetermine
 /** iOS reports write-only access as denied. */
 const accessOf = ({ status }: { status: string }): CalendarAccess => ACCESS[status] ?? "denied";
 
+/** Android writes these dates in the phone's own digits, which may be Arabic or Persian. */
+function instantIn(date: string | Date): number {
+	if (date instanceof Date) return date.getTime();
+	return Date.parse(
+		date.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16)),
+	);
+}
+
 function toDeviceEvent(event: Calendar.ExpoCalendarEvent, timeZone: string): DeviceEvent {
-	let startAt = new Date(event.startDate).getTime();
-	let endAt = new Date(event.endDate).getTime();
+	let startAt = instantIn(event.startDate);
+	let endAt = instantIn(event.endDate);
 	if (event.allDay) {
 		// Android bounds a whole day by UTC midnights; iOS runs it from local midnight to 23:59:59.
 		const days = daysTouched({ allDay: false, startAt, endAt }, Platform.OS === "android" ? "UTC" : timeZone);
@@ -19,7 +27,8 @@ function toDeviceEvent(event: Calendar.ExpoCalendarEvent, timeZone: string): Dev
 	return {
 		sourceCalendarId: event.calendarId,
 		sourceEventId: event.id,
-		title: event.title || "",
+		// Both platforms give null for an event without a title, whatever the types say.
+		title: event.title ?? "",
 		allDay: event.allDay,
 		startAt: toTimestamp(startAt),
 		endAt: toTimestamp(endAt),
@@ -34,7 +43,10 @@ export const phoneCalendar: DeviceCalendar = {
 	async listCalendars() {
 		// Without the type, iOS would want access to Reminders too.
 		const calendars = await Calendar.getCalendars(Calendar.EntityTypes.EVENT);
-		return calendars.map(({ id, title, color }) => ({ id, title, color }));
+		// Android gives no events for a calendar that the user has hidden there.
+		return calendars
+			.filter(({ isVisible }) => isVisible !== false)
+			.map(({ id, title, color }) => ({ id, title, color }));
 	},
 
 	async listEvents(calendarIds, { from, to }, timeZone) {

@@ -7,6 +7,8 @@ const CHANNEL = "shared-changes";
 
 function showAsNotification({ title, body, day }: PushMessage): void {
 	void Notifications.scheduleNotificationAsync({
+		// A later one for the same category takes the earlier one's place.
+		identifier: title,
 		content: { title, body, data: { day } },
 		trigger: { channelId: CHANNEL },
 	});

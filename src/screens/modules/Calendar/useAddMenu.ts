@@ -15,7 +15,7 @@ export function useAddMenu(): (day: Day) => Promise<void> {
 			choices: [
 				{ value: "EventEditor", icon: "calendar-outline", label: t("calendar.event") },
 				{ value: "TodoEditor", icon: "checkmark-circle-outline", label: t("calendar.todo") },
-				{ value: "MoneyEntry", icon: "wallet-outline", label: t("tabs.Money") },
+				{ value: "MoneyEntry", icon: "wallet-outline", label: t("calendar.money") },
 			],
 		});
 		if (editor) navigation.navigate(editor, { day });

@@ -1,20 +1,21 @@
+import type { Category } from "@dayjar/domain";
 import { useDispatch } from "react-redux";
+import { useLayers } from "../../../hooks/useLayers";
 import { useAppState } from "../../../store/hooks";
 import { selectCategories } from "../../../store/selectors";
 import { userPreferencesChanged } from "../../../store/state";
-import type { Category } from "@dayjar/domain";
 import { selectShownCategories } from "./selectors";
 
 interface DefaultCategory {
 	category: Category | undefined;
-	/** Also turns the category's chip on, so that what was just added does not vanish behind the filter. */
 	remember: (categoryId: string) => void;
 }
 
 /** Where a new event or to-do goes: where the last one went, or else in the first private category on show. */
 export function useDefaultCategory(): DefaultCategory {
 	const dispatch = useDispatch();
-	const { lastCategoryId, hiddenLayers } = useAppState((state) => state.userPreferences);
+	const { lastCategoryId } = useAppState((state) => state.userPreferences);
+	const layers = useLayers();
 	const all = useAppState(selectCategories);
 	const shown = useAppState(selectShownCategories);
 	const candidates = shown.size > 0 ? Array.from(shown.values()) : all;
@@ -24,9 +25,7 @@ export function useDefaultCategory(): DefaultCategory {
 			shown.get(lastCategoryId ?? "") ?? candidates.find(({ isShared }) => !isShared) ?? candidates[0],
 		remember(categoryId) {
 			dispatch(userPreferencesChanged({ lastCategoryId: categoryId }));
-			if (hiddenLayers.includes(categoryId)) {
-				dispatch(userPreferencesChanged({ hiddenLayers: hiddenLayers.filter((id) => id !== categoryId) }));
-			}
+			layers.show(categoryId);
 		},
 	};
 }

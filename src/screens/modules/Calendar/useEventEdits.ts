@@ -2,14 +2,15 @@ import {
 	createEvent,
 	deleteEvent,
 	deletionScopes,
+	EditRefused,
 	reviseEvent,
 	revisedSeries,
 	revisedTail,
 	savingScopes,
 	seriesStartOf,
+	touchedIn,
 	type CalendarEvent,
 	type Day,
-	EditRefused,
 	type EventDraft,
 	type Revision,
 	type Scope,
@@ -56,12 +57,14 @@ export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits 
 
 		async revise(opened, edited) {
 			const revision = (): Revision => ({ event: currentEvent(), occurrenceDate, opened, edited });
-			const choices = savingScopes(revision()).map((value) => ({
+			const choices = savingScopes(revision())?.map((value) => ({
 				value,
 				label: t(`repeats.scope.${value}`),
 				detail: outcomeOf(revision(), value),
 			}));
-			const scope = choices.length > 0 ? await ask({ title: t("repeats.saveTitle"), choices }) : "all";
+			const remark = touchedIn({ opened, edited }).subtaskList ? t("repeats.subtaskHint") : undefined;
+			const message = choices?.length === 0 ? t("repeats.noScope") : remark;
+			const scope = choices ? await ask({ title: t("repeats.saveTitle"), message, choices }) : "all";
 			if (!scope) return "stay";
 
 			const count = reviseEvent(ledger.records, revision(), scope, now()).droppedExceptions;

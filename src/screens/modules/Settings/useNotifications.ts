@@ -1,6 +1,7 @@
 import type { Day, Notice } from "@dayjar/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
 import { useDispatch } from "react-redux";
 import { showToast } from "../../../components/toast";
 import { useMemberName } from "../../../hooks/useMemberName";
@@ -10,6 +11,8 @@ import type { PushMessage } from "../../../services/types";
 import { useAppState, useRuntime, useSession } from "../../../store/hooks";
 import { userPreferencesChanged } from "../../../store/state";
 import { watchNotices } from "../../../sync/notices";
+
+const inBackground = (): boolean => AppState.currentState === "background";
 
 /** Keeps this device registered while notifications are on, and shows what arrives. */
 export function useNotifications(): void {
@@ -48,7 +51,7 @@ export function useNotifications(): void {
 		const notifier = services.createPushNotifier({
 			register: async () => (await api.registerForNotices()).token,
 			onMessage: (handler) =>
-				watchNotices(session, (notice) => {
+				watchNotices(session, inBackground, (notice) => {
 					const message = compose(notice);
 					if (message) handler(message);
 				}),

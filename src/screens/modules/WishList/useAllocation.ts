@@ -1,4 +1,4 @@
-import { totalOf, type GoalProgress, type Shares } from "@dayjar/domain";
+import { SPLITS, totalOf, type GoalProgress, type Shares } from "@dayjar/domain";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { describeAmountProblem } from "../../../components/forms/amountSchema";
 import { useWords } from "../../../i18n";
@@ -10,14 +10,16 @@ export interface Allocation {
 	/** By goal id, for the rows whose amount was typed and not dragged. */
 	typed: Partial<Record<string, string>>;
 	errors: Partial<Record<string, string>>;
-	replace: (shares: Shares) => void;
+	/** The one-tap split that the shares come from, until the user adjusts them. */
+	split?: keyof typeof SPLITS;
+	applySplit: (split: keyof typeof SPLITS) => void;
 	drag: (goalId: string, amount: number) => void;
 	type: (goalId: string, text: string) => void;
 	/** The most that a goal can get while the others keep theirs. */
 	ceilingOf: (goalId: string) => number;
 }
 
-interface Draft extends Pick<Allocation, "shares" | "typed" | "errors"> {
+interface Draft extends Pick<Allocation, "shares" | "typed" | "errors" | "split"> {
 	lastTouched?: string;
 }
 
@@ -78,7 +80,8 @@ export function useAllocation(
 		typed: draft.typed,
 		errors,
 		remaining: Math.max(0, spare),
-		replace: (split) => setDraft({ shares: split, typed: {}, errors: {} }),
+		split: draft.split,
+		applySplit: (split) => setDraft({ split, shares: SPLITS[split](leftover, goals), typed: {}, errors: {} }),
 		drag: setRow,
 		type,
 		ceilingOf,

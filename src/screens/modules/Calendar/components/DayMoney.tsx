@@ -27,7 +27,7 @@ export default function DayMoney({ day }: { day: Day }): ReactElement {
 	const own = purses.find(({ userId, currency }) => userId === purse.userId && currency === purse.currency);
 
 	return (
-		<Section title={t("tabs.Money")}>
+		<Section title={t("calendar.money")}>
 			{own && (
 				<Card>
 					<TotalsRow {...own} />

@@ -20,7 +20,7 @@ export default function DayTodos({ day }: { day: Day }): ReactElement {
 		<Section title={t("calendar.todos")}>
 			<LongList items={todos} renderItem={(item) => <TodoRow key={item.todo.id} {...item} day={day} />}>
 				{category ? (
-					<TodoEntry day={day} category={category} onCategoryChange={remember} />
+					<TodoEntry key={day} day={day} category={category} onCategoryChange={remember} />
 				) : (
 					<AddRow label={t("calendar.addTodo")} onPress={() => navigation.navigate("TodoEditor", { day })} />
 				)}

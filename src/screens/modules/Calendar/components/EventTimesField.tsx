@@ -1,4 +1,4 @@
-import { movedTo, withAllDay, type LocalTime } from "@dayjar/domain";
+import { endingAt, movedTo, withAllDay, type LocalTime } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Card from "../../../../components/Card";
@@ -60,7 +60,7 @@ export default function EventTimesField({ control }: Pick<EventForm, "control">)
 				{pickers("start", (start) => onChange(movedTo(times, start)))}
 			</Field>
 			<Field label={t("calendar.end.label")} error={error} hint={zoneHint}>
-				{pickers("end", (end) => onChange({ ...times, end }))}
+				{pickers("end", (end) => onChange(endingAt(times, end)))}
 			</Field>
 		</>
 	);

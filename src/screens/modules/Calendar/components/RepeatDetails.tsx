@@ -1,4 +1,4 @@
-import { monthlyChoicesFor, type Day, type RepeatRule } from "@dayjar/domain";
+import { monthlyChoicesFor, movedTo, shiftDay, weekdayOf, type Day, type RepeatRule } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import ChipChoice from "../../../../components/ChipChoice";
 import Field from "../../../../components/forms/Field";
@@ -14,15 +14,32 @@ interface Props extends Pick<EventForm, "control"> {
 	start: Day;
 	rule: RepeatRule;
 	error: string | undefined;
+	isNewSeries: boolean;
 }
 
-export default function RepeatDetails({ control, frequency, start, rule, error }: Props): ReactElement {
+export default function RepeatDetails({
+	control,
+	frequency,
+	start,
+	rule,
+	error,
+	isNewSeries,
+}: Props): ReactElement {
 	const words = useWords();
 	const { t } = words;
 	const { ref, value: every, onChange: setEvery } = useField({ control, name: "repeatEvery" });
 	const { onChange: setWeekdays } = useField({ control, name: "repeatWeekdays" });
 	const { onChange: setMonthlyBy } = useField({ control, name: "repeatMonthlyBy" });
 	const monthlyChoices = new Set([...monthlyChoicesFor(start), rule.repeatMonthlyBy ?? "date"]);
+	const { value: times, onChange: setTimes } = useField({ control, name: "times" });
+
+	/** The start is always an occurrence, so a new series starts on the first weekday chosen. */
+	function chooseWeekdays(weekdays: number[]): void {
+		setWeekdays(weekdays);
+		if (!isNewSeries || weekdays.length === 0) return;
+		const wait = Math.min(...weekdays.map((weekday) => (weekday - weekdayOf(start) + 7) % 7));
+		setTimes(movedTo(times, { ...times.start, day: shiftDay(start, wait) }));
+	}
 
 	return (
 		<>
@@ -38,7 +55,7 @@ export default function RepeatDetails({ control, frequency, start, rule, error }
 			</Field>
 			{frequency === "weekly" && (
 				<Field label={t("repeats.on")}>
-					<WeekdayToggles start={start} rule={rule} onChange={setWeekdays} />
+					<WeekdayToggles start={start} rule={rule} onChange={chooseWeekdays} />
 				</Field>
 			)}
 			{frequency === "monthly" && (

@@ -1,5 +1,5 @@
 import { shiftDay, type Day } from "@dayjar/domain";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import ChipChoice from "../../../../components/ChipChoice";
 import DayInput from "../../../../components/forms/DayInput";
 import Field from "../../../../components/forms/Field";
@@ -21,11 +21,14 @@ export default function RepeatEnding({ control, start, error }: Props): ReactEle
 	const { t } = useWords();
 	const { value: until, onChange: setUntil } = useField({ control, name: "repeatUntil" });
 	const { ref, value: count, onChange: setCount } = useField({ control, name: "repeatCount" });
+	const [earlier, setEarlier] = useState({ until, count: SUGGESTED_COUNT });
 	const byCount = count === null ? "never" : "count";
 
 	function choose(ending: (typeof ENDINGS)[number]): void {
-		setUntil(ending === "date" ? (until ?? shiftDay(start, SUGGESTED_DAYS)) : null);
-		setCount(ending === "count" ? (count ?? SUGGESTED_COUNT) : null);
+		const kept = { until: until ?? earlier.until, count: count ?? earlier.count };
+		setEarlier(kept);
+		setUntil(ending === "date" ? (kept.until ?? shiftDay(start, SUGGESTED_DAYS)) : null);
+		setCount(ending === "count" ? kept.count : null);
 	}
 
 	return (

@@ -50,6 +50,7 @@ export default function RepeatFields({ control, event, opened, occurrenceDate }:
 						start={start}
 						rule={fromHere}
 						error={errors.every}
+						isNewSeries={opened.rule.rrule === "none"}
 					/>
 					<RepeatEnding control={control} start={start} error={errors.ending} />
 					{sound && <Divider />}

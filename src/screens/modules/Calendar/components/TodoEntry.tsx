@@ -1,5 +1,5 @@
 import { newId, type Category, type Day } from "@dayjar/domain";
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Callout from "../../../../components/Callout";
 import Chip from "../../../../components/Chip";
@@ -38,6 +38,9 @@ export default function TodoEntry({ day, category, onCategoryChange }: Props): R
 			},
 		);
 	}
+
+	const addOnLeaving = useEffectEvent(add);
+	useEffect(() => () => addOnLeaving(), []);
 
 	async function chooseCategory(): Promise<void> {
 		const choices = categories.map(({ id, name, color, isShared }) => ({

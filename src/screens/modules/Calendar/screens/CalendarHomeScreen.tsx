@@ -30,7 +30,7 @@ export default function CalendarHomeScreen(): ReactElement {
 		<TabFrame
 			title={t("tabs.Calendar")}
 			action={away && <Chip label={t("calendar.today")} onPress={() => setChosenMonth(undefined)} />}
-			add={{ label: t("common.add"), onPress: () => void addOn(today) }}
+			add={{ label: t("common.add"), onPress: () => void addOn(away ? `${month}-01` : today) }}
 		>
 			<ScrollBody>
 				{needsCategory && <FirstCategoryPrompt />}

@@ -16,6 +16,7 @@ import DayEvents from "../components/DayEvents";
 import DayGoals from "../components/DayGoals";
 import DayMoney from "../components/DayMoney";
 import DayTodos from "../components/DayTodos";
+import FilterNote from "../components/FilterNote";
 import { selectHolidayLookup } from "../selectors";
 import { useAddMenu } from "../useAddMenu";
 import { useDeviceEventsAround } from "../useDeviceEventsAround";
@@ -49,6 +50,7 @@ export default function DayDetailScreen({ navigation, route }: ScreenProps<"DayD
 					</Stepper>
 				</Card>
 				<Callout hue="amber" icon="balloon" text={holidays.join(" · ")} />
+				<FilterNote />
 				<DayEvents day={day} />
 				<DayTodos day={day} />
 				<DayMoney day={day} />

@@ -43,11 +43,15 @@ export default function EventEditorScreen({ route }: ScreenProps<"EventEditor">)
 		resolver: zodResolver(eventFormSchema(opened)),
 	});
 	const { control } = form;
-	const editor = useEditor(form, (edited) => {
-		if (event) return edits.revise(opened, edited);
-		remember(edited.categoryId);
-		return edits.create(edited);
-	});
+	const editor = useEditor(
+		form,
+		(edited) => {
+			if (event) return edits.revise(opened, edited);
+			remember(edited.categoryId);
+			return edits.create(edited);
+		},
+		{ kind: "event", id },
+	);
 
 	function showRestored(occurrenceDate: Day): void {
 		if (occurrenceDate !== day) return;

@@ -2,6 +2,7 @@ import { FIELD_SCHEMAS, reviseTodo, shiftDay, stopTodoFrom, type Todo, type Todo
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import Callout from "../../../../components/Callout";
 import CategoryField from "../../../../components/forms/CategoryField";
 import ChoiceField from "../../../../components/forms/ChoiceField";
 import DayField from "../../../../components/forms/DayField";
@@ -40,13 +41,21 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 	const form = useForm({ defaultValues: { ...opened }, resolver: zodResolver(FIELD_SCHEMAS.todo) });
 	const { control } = form;
 	const [date, repeat = "none"] = useWatch({ control, name: ["date", "repeat"] });
+	const reschedules = opened.repeat !== "none" && (date !== day || repeat !== opened.repeat);
 
-	const editor = useEditor(form, (fields) => {
-		if (todo)
-			return commit((records) => reviseTodo(records, records.get("todo", id) ?? todo, opened, fields));
-		remember(fields.categoryId);
-		return commit([{ kind: "todo", id, fields }]);
-	});
+	const editor = useEditor(
+		form,
+		(fields) => {
+			if (!todo) {
+				remember(fields.categoryId);
+				return commit([{ kind: "todo", id, fields }]);
+			}
+			return commit((records) => reviseTodo(records, records.get("todo", id) ?? todo, opened, fields), {
+				announce: reschedules ? t("repeats.rescheduled", { name: fields.title }) : undefined,
+			});
+		},
+		{ kind: "todo", id },
+	);
 
 	async function remove(existing: Todo): Promise<unknown> {
 		const choices = [
@@ -78,6 +87,7 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 			/>
 			<CategoryField control={control} name="categoryId" label={t("common.category")} />
 			<DayField control={control} name="date" />
+			{reschedules && <Callout text={t("repeats.reschedules", { date: dates.day(day) })} />}
 			<ChoiceField
 				control={control}
 				name="repeat"

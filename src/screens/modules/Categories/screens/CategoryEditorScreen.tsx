@@ -43,8 +43,10 @@ export default function CategoryEditorScreen({
 		},
 		resolver: zodResolver(FIELD_SCHEMAS.category),
 	});
-	const editor = useEditor(form, (fields) =>
-		commit([{ kind: "category", id, fields: changedFields("category", opened, fields) }]),
+	const editor = useEditor(
+		form,
+		(fields) => commit([{ kind: "category", id, fields: changedFields("category", opened, fields) }]),
+		{ kind: "category", id },
 	);
 
 	const swatches = COLOR_NAMES.map((name) => ({

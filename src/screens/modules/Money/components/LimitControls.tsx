@@ -1,5 +1,5 @@
 import { setLimit, SLIDER_STEP, sliderEnd, type Month } from "@dayjar/domain";
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import AmountSlider from "../../../../components/AmountSlider";
 import Button from "../../../../components/Button";
@@ -55,6 +55,10 @@ export default function LimitControls({
 			void save(parsed.reason === "zero" ? 0 : null);
 		else setError(describeAmountProblem(words, parsed.reason, currency));
 	}
+
+	// On a phone, tapping a button does not blur the field, so it can go away with its text unsaved.
+	const saveOnLeaving = useEffectEvent(saveTyped);
+	useEffect(() => () => saveOnLeaving(), []);
 
 	return (
 		<Field error={error}>

@@ -1,4 +1,11 @@
-import { changedFields, FIELD_SCHEMAS, type MoneyRecord } from "@dayjar/domain";
+import {
+	changedFields,
+	deleteMoneyRecord,
+	FIELD_SCHEMAS,
+	followPurchase,
+	shiftDay,
+	type MoneyRecord,
+} from "@dayjar/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -14,6 +21,7 @@ import TextField from "../../../../components/forms/TextField";
 import EditorFrame from "../../../../components/frames/EditorFrame";
 import { useCommit } from "../../../../hooks/useCommit";
 import { useEditor } from "../../../../hooks/useEditor";
+import { useLayers } from "../../../../hooks/useLayers";
 import { useMemberName } from "../../../../hooks/useMemberName";
 import { useOpenedRecord } from "../../../../hooks/useOpenedRecord";
 import { useWords } from "../../../../i18n";
@@ -23,13 +31,14 @@ import type { ScreenProps } from "../../../../types/routes";
 import { useBudgetHint } from "../useBudgetHint";
 
 const TYPES = ["expense", "income"] as const;
-const entrySchema = FIELD_SCHEMAS.moneyRecord.omit({ createdAt: true, deleted: true });
+const entrySchema = FIELD_SCHEMAS.moneyRecord.omit({ createdAt: true, fromSavings: true, deleted: true });
 
 export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"MoneyEntry">): ReactElement {
 	const { day, recordId, copyOf, budgetId = "" } = route.params;
 	const words = useWords();
 	const { t, money } = words;
 	const { commit } = useCommit();
+	const layers = useLayers();
 	const nameOf = useMemberName();
 	const purse = useAppState(selectPurse);
 	const today = useAppState(selectToday);
@@ -43,7 +52,7 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 			...(model ?? { type: "expense", budgetCategoryId: budgetId, categoryId: null, note: "" }),
 			currency,
 			amount: model ? money.digits(model.amount, currency) : "",
-			localDate: opened?.localDate ?? day ?? today,
+			localDate: opened?.localDate ?? day ?? (model?.localDate === today ? shiftDay(today, 1) : today),
 		},
 		resolver: zodResolver(entrySchema.extend({ amount: amountSchema(words, currency) })),
 	});
@@ -53,10 +62,17 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 		name: ["type", "amount", "budgetCategoryId", "localDate"],
 	});
 	const budgetHint = useBudgetHint({ amount, budgetCategoryId, localDate, currency }, opened);
-	const editor = useEditor(form, (fields) =>
-		commit([
-			{ kind: "moneyRecord", id, fields: changedFields("moneyRecord", opened, { ...fields, currency }) },
-		]),
+	const editor = useEditor(
+		form,
+		async (fields) => {
+			const savingsMove = opened?.fromSavings && opened.localDate !== fields.localDate;
+			await commit((records) => [
+				{ kind: "moneyRecord", id, fields: changedFields("moneyRecord", opened, { ...fields, currency }) },
+				...(savingsMove ? followPurchase(records, purse.userId, id, fields.localDate) : []),
+			]);
+			if (fields.categoryId !== opened?.categoryId) layers.show(fields.categoryId);
+		},
+		{ kind: "moneyRecord", id },
 	);
 
 	function changeType(chosen: MoneyRecord["type"]): void {
@@ -66,13 +82,12 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 	}
 
 	const remove = (): Promise<void> =>
-		commit([{ kind: "moneyRecord", id, fields: { deleted: true } }], {
-			announce: t(`money.deleted.${type}`),
-		});
+		commit((records) => deleteMoneyRecord(records, id), { announce: t(`money.deleted.${type}`) });
+	const blankTitle = t(model ? "money.copy" : `money.new.${type}`);
 
 	return (
 		<EditorFrame
-			title={t(opened ? `money.edit.${type}` : `money.new.${type}`)}
+			title={opened ? t(`money.edit.${type}`) : blankTitle}
 			editor={editor}
 			onDelete={opened && !othersRecord ? remove : undefined}
 		>
@@ -92,6 +107,7 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 					onChange={changeType}
 				/>
 			)}
+			{opened?.fromSavings && !othersRecord && <Callout icon="gift" text={t("money.paidFromSavings")} />}
 			<AmountField
 				control={control}
 				name="amount"

@@ -1,6 +1,7 @@
 import { byCurrency } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import Card from "../../../../components/Card";
+import FigureRow from "../../../../components/FigureRow";
 import DetailFrame from "../../../../components/frames/DetailFrame";
 import IconButton from "../../../../components/IconButton";
 import TotalsRow from "../../../../components/TotalsRow";
@@ -13,7 +14,7 @@ import { selectOwnRecords } from "../selectors";
 
 export default function MoneyRecordsScreen({ navigation, route }: ScreenProps<"MoneyRecords">): ReactElement {
 	const { month, budgetId } = route.params;
-	const { t } = useWords();
+	const { t, money } = useWords();
 	const budget = useAppState(selectBudgetsById).get(budgetId ?? null);
 	const own = useAppState((state) => selectOwnRecords(state, month));
 	const records = budget ? own.filter(({ budgetCategoryId }) => budgetCategoryId === budget.id) : own;
@@ -38,7 +39,13 @@ export default function MoneyRecordsScreen({ navigation, route }: ScreenProps<"M
 			>
 				{byCurrency(records).map((totals) => (
 					<Card key={totals.currency}>
-						<TotalsRow {...totals} />
+						{budget ? (
+							<FigureRow
+								figures={[{ name: t("money.expenses"), text: money.full(totals.expense, totals.currency) }]}
+							/>
+						) : (
+							<TotalsRow {...totals} />
+						)}
 					</Card>
 				))}
 			</RecordList>

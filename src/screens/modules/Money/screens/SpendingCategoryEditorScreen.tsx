@@ -43,8 +43,11 @@ export default function SpendingCategoryEditorScreen({
 		defaultValues: opened ?? { name: "", icon: EMOJI[0], type, currency, sortOrder: nextSortOrder(others) },
 		resolver: zodResolver(FIELD_SCHEMAS.budgetCategory),
 	});
-	const editor = useEditor(form, (fields) =>
-		commit([{ kind: "budgetCategory", id, fields: changedFields("budgetCategory", opened, fields) }]),
+	const editor = useEditor(
+		form,
+		(fields) =>
+			commit([{ kind: "budgetCategory", id, fields: changedFields("budgetCategory", opened, fields) }]),
+		{ kind: "budgetCategory", id },
 	);
 
 	async function remove({ name }: BudgetCategory): Promise<unknown> {

@@ -44,7 +44,7 @@ export default function RefusedCard({ item }: { item: RefusedItem }): ReactEleme
 			choices,
 		});
 		if (categoryId !== undefined)
-			await commit((records) => refileChanges(records, item, categoryId), { replacing: item });
+			await commit((records) => refileChanges(records, user.id, item, categoryId), { replacing: item });
 	}
 
 	async function discard(): Promise<void> {

@@ -27,7 +27,7 @@ export default function CoinJar({ fullness }: { fullness: number }): ReactElemen
 					stroke={accent.ink}
 					strokeWidth={2.5}
 				/>
-				<Rect x={12} y={3} width={32} height={8} rx={3} fill={accent.ink} />
+				<Rect transform="translate(12 3)" width={32} height={8} rx={3} fill={accent.ink} />
 				{COINS.slice(0, Math.ceil(fullness * COINS.length)).map(([x, y], index) => (
 					<Circle key={index} cx={x} cy={y} r={4.75} fill={accent.fill} />
 				))}

@@ -12,6 +12,7 @@ import { useWords } from "../../../../i18n";
 import { useAppState } from "../../../../store/hooks";
 import { selectLeftover, selectToday } from "../../../../store/selectors";
 import { layout, RADIUS, usePalette } from "../../../../theme";
+import { selectEarlierLeftovers } from "../selectors";
 import CoinJar from "./CoinJar";
 import NothingToAllocate from "./NothingToAllocate";
 
@@ -24,6 +25,7 @@ export default function LeftoverCard(): ReactElement {
 	const day = useAppState(selectToday);
 	const working = useAppState((state) => selectLeftover(state, monthOf(day)));
 	const { month, income, expense, allocated, leftover } = working;
+	const [earlier] = useAppState(selectEarlierLeftovers);
 	const figure = money.full(leftover);
 
 	return (
@@ -55,12 +57,23 @@ export default function LeftoverCard(): ReactElement {
 				]}
 			/>
 			<LeftOutNote month={month} />
-			<Button
-				icon="sparkles"
-				label={t("goals.allocate")}
-				disabled={leftover <= 0}
-				onPress={() => navigation.navigate("Allocate", { month })}
-			/>
+			{leftover <= 0 && earlier ? (
+				<Button
+					icon="sparkles"
+					label={t("goals.allocateFrom", {
+						month: dates.month(earlier.month),
+						amount: money.full(earlier.leftover),
+					})}
+					onPress={() => navigation.navigate("Allocate", { month: earlier.month })}
+				/>
+			) : (
+				<Button
+					icon="sparkles"
+					label={t("goals.allocate")}
+					disabled={leftover <= 0}
+					onPress={() => navigation.navigate("Allocate", { month })}
+				/>
+			)}
 			{leftover <= 0 && (
 				<NothingToAllocate
 					{...working}

@@ -1,10 +1,11 @@
-import { allocate, SPLITS, totalOf } from "@dayjar/domain";
-import type { ReactElement } from "react";
+import { allocate, totalOf, type GoalProgress } from "@dayjar/domain";
+import { useRef, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import Chip from "../../../../components/Chip";
 import Label from "../../../../components/Label";
 import FormSheet from "../../../../components/sheets/FormSheet";
 import Sheet from "../../../../components/sheets/Sheet";
+import { useFocusInView } from "../../../../components/sheets/useFocusInView";
 import { useCommit } from "../../../../hooks/useCommit";
 import { useHeldWhile } from "../../../../hooks/useHeldWhile";
 import { useRouteSheet } from "../../../../hooks/useSheet";
@@ -34,12 +35,14 @@ export default function AllocateSheet({ navigation, route }: ScreenProps<"Alloca
 		useAppState((state) => selectLeftover(state, month)),
 	);
 	const { leftover } = working;
-	const { shares, remaining, typed, errors, replace, ...rowActions } = useAllocation(
+	const { shares, remaining, typed, errors, split, applySplit, ...rowActions } = useAllocation(
 		goals,
 		leftover,
 		purse.currency,
 	);
 	const total = totalOf(shares);
+	const list = useRef<FlatList<GoalProgress>>(null);
+	useFocusInView(() => list.current?.getNativeScrollRef());
 
 	if (leftover <= 0 || goals.length === 0) {
 		return (
@@ -63,27 +66,28 @@ export default function AllocateSheet({ navigation, route }: ScreenProps<"Alloca
 	}
 
 	const header = (
-		<>
-			<View>
-				<Label testID="remaining" size="figure" tone="accent">
-					{money.full(remaining)}
-				</Label>
-				<Label size="note" tone="muted">
-					{t("goals.remainsOf", { month: dates.month(month), amount: money.full(leftover) })}
-				</Label>
-			</View>
-			<View style={layout.wrap}>
-				{SPLIT_NAMES.map((name) => (
-					<Chip
-						key={name}
-						stretch
-						label={t(`goals.split.${name}`)}
-						disabled={name === "byDeadline" && !goals.some(({ pace }) => pace?.dueNow)}
-						onPress={() => replace(SPLITS[name](leftover, goals))}
-					/>
-				))}
-			</View>
-		</>
+		<View>
+			<Label testID="remaining" size="figure" tone="accent">
+				{money.full(remaining)}
+			</Label>
+			<Label size="note" tone="muted">
+				{t("goals.remainsOf", { month: dates.month(month), amount: money.full(leftover) })}
+			</Label>
+		</View>
+	);
+	const splits = (
+		<View style={layout.wrap}>
+			{SPLIT_NAMES.map((name) => (
+				<Chip
+					key={name}
+					stretch
+					label={t(`goals.split.${name}`)}
+					disabled={name === "byDeadline" && !goals.some(({ pace }) => pace?.dueNow)}
+					chosen={name === split || undefined}
+					onPress={() => applySplit(name)}
+				/>
+			))}
+		</View>
 	);
 
 	return (
@@ -98,7 +102,9 @@ export default function AllocateSheet({ navigation, route }: ScreenProps<"Alloca
 			onSubmit={confirm}
 		>
 			<FlatList
+				ref={list}
 				data={goals}
+				ListHeaderComponent={splits}
 				keyExtractor={({ goal }) => goal.id}
 				initialNumToRender={5}
 				windowSize={3}

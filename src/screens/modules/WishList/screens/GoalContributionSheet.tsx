@@ -3,6 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
+import Callout from "../../../../components/Callout";
 import ChipChoice from "../../../../components/ChipChoice";
 import AmountField from "../../../../components/forms/AmountField";
 import { amountSchema } from "../../../../components/forms/amountSchema";
@@ -33,10 +34,10 @@ export default function GoalContributionSheet({
 	const goals = useHeldWhile(sheet.leaving, useAppState(selectOpenGoals));
 	const [goalId, setGoalId] = useState(params.goalId);
 	const [wantsPlain, setWantsPlain] = useState(params.plain ?? false);
-	const progress =
-		goals.find(({ goal }) => goal.id === goalId) ??
-		goals.find(({ status }) => status === "active") ??
-		goals[0];
+	const suggested = goals.find(({ status }) => status === "active") ?? goals[0];
+	// Settled once: if another member archives the goal meanwhile, the money must not go to a different one.
+	if (!goalId && suggested) setGoalId(suggested.goal.id);
+	const progress = goals.find(({ goal }) => goal.id === goalId);
 	const currency = progress?.goal.currency ?? purse.currency;
 
 	const form = useForm({
@@ -53,7 +54,7 @@ export default function GoalContributionSheet({
 	if (!progress) {
 		return (
 			<Sheet control={sheet} title={t("goals.addToGoal")}>
-				<NoGoalYet />
+				{goalId ? <Callout hue="red" text={t("goals.noLongerOpen")} /> : <NoGoalYet />}
 			</Sheet>
 		);
 	}
@@ -84,7 +85,7 @@ export default function GoalContributionSheet({
 			submitLabel={t("goals.addMoney")}
 			onSubmit={add}
 		>
-			<AmountField control={control} name="amount" label={t("common.amount")} currency={currency} />
+			<AmountField control={control} name="amount" label={t("common.amount")} currency={currency} autoFocus />
 			<SourceField
 				month={month}
 				leftover={leftover}

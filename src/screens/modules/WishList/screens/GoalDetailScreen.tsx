@@ -11,6 +11,7 @@ import { useAppState } from "../../../../store/hooks";
 import { shelf } from "../../../../store/shelves";
 import { layout, SPACE } from "../../../../theme";
 import type { ScreenProps } from "../../../../types/routes";
+import BoughtHero from "../components/BoughtHero";
 import GoalActions from "../components/GoalActions";
 import GoalHero from "../components/GoalHero";
 import HistoryRow from "../components/HistoryRow";
@@ -53,10 +54,12 @@ export default function GoalDetailScreen({
 				renderItem={({ item }) => <HistoryRow {...item} />}
 				ListHeaderComponent={
 					<View style={layout.loose}>
-						<GoalHero progress={progress} />
+						{progress.goal.boughtOn ? <BoughtHero progress={progress} /> : <GoalHero progress={progress} />}
 						<PurchaseOffers goals={[progress.goal]} />
 						<GoalActions progress={progress} />
-						{contributions.length > 0 && <SavingsChart progress={progress} contributions={contributions} />}
+						{contributions.length > 0 && !progress.goal.boughtOn && (
+							<SavingsChart progress={progress} contributions={contributions} />
+						)}
 						{contributions.length > 0 && <Section title={t("goals.history")} />}
 					</View>
 				}

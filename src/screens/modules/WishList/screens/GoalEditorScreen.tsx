@@ -1,4 +1,11 @@
-import { changedFields, FIELD_SCHEMAS, monthOf, monthRange, shiftMonth } from "@dayjar/domain";
+import {
+	changedFields,
+	FIELD_SCHEMAS,
+	holdsOthersMoney,
+	monthOf,
+	monthRange,
+	shiftMonth,
+} from "@dayjar/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -14,8 +21,9 @@ import { useCommit } from "../../../../hooks/useCommit";
 import { useEditor } from "../../../../hooks/useEditor";
 import { useMemberName } from "../../../../hooks/useMemberName";
 import { useOpenedRecord } from "../../../../hooks/useOpenedRecord";
+import { useConfirmation } from "../../../../hooks/useQuestion";
 import { useWords } from "../../../../i18n";
-import { useAppState } from "../../../../store/hooks";
+import { useAppState, useSession } from "../../../../store/hooks";
 import { selectPurse, selectToday } from "../../../../store/selectors";
 import type { ScreenProps } from "../../../../types/routes";
 import { useGoalRemoval } from "../useGoalRemoval";
@@ -33,6 +41,8 @@ export default function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): 
 	const words = useWords();
 	const { t, money } = words;
 	const { commit } = useCommit();
+	const { ledger } = useSession();
+	const confirm = useConfirmation();
 	const remove = useGoalRemoval();
 	const nameOf = useMemberName();
 	const purse = useAppState(selectPurse);
@@ -47,8 +57,22 @@ export default function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): 
 		resolver: zodResolver(goalSchema.extend({ target: amountSchema(words, currency) })),
 	});
 	const { control } = form;
-	const editor = useEditor(form, (fields) =>
-		commit([{ kind: "goal", id, fields: changedFields("goal", opened, { ...fields, currency }) }]),
+	const editor = useEditor(
+		form,
+		async (fields) => {
+			const shutsOthersOut =
+				opened?.sharedCategoryId &&
+				opened.sharedCategoryId !== fields.sharedCategoryId &&
+				holdsOthersMoney(purse.userId, ledger.records.childrenOf("contribution", id));
+			const question = {
+				title: t("goals.unshareTitle"),
+				message: t("goals.unshareMessage"),
+				action: t("repeats.saveAnyway"),
+			};
+			if (shutsOthersOut && !(await confirm(question))) return "stay";
+			return commit([{ kind: "goal", id, fields: changedFields("goal", opened, { ...fields, currency }) }]);
+		},
+		{ kind: "goal", id },
 	);
 
 	return (
