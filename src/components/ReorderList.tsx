@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import { use, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 import { useWords } from "../i18n";
 import { layout, SPACE, TOUCH_TARGET } from "../theme";
 import Card from "./Card";
+import { ScrollerContext } from "./frames/ScrollerContext";
 import Icon from "./Icon";
 
 interface Props<Item> {
@@ -33,6 +34,7 @@ export default function ReorderList<Item extends { id: string }>({
 			data={items}
 			columns={1}
 			rowGap={SPACE.small}
+			scrollableRef={use(ScrollerContext)}
 			customHandle
 			dragActivationDelay={0}
 			dragActivationFailOffset={Infinity}

@@ -22,6 +22,18 @@ test("a category is renamed, recoloured and reordered", async () => {
 	await expect(phone.testId("dot")).toHaveCSS("background-color", "rgb(239, 68, 68)");
 });
 
+test("a long list scrolls while a row is held at its edge", async ({ user }) => {
+	for (let place = 2; place < 16; place++)
+		await user.add("category", { name: `Club ${place}`, sortOrder: place });
+	await expect(phone.button("Club 15")).toBeAttached();
+	await phone.reorder("Study", 90);
+
+	await phone.button("Reorder Study").hover();
+	await phone.page.mouse.down();
+	await phone.page.mouse.move(350, 770, { steps: 20 });
+	await expect(phone.button("Club 15")).toBeInViewport();
+});
+
 test("deleting a category can move its items to another", async () => {
 	await phone.tap("Study");
 	await phone.tap("Delete");

@@ -53,7 +53,9 @@ export default function QuestionSheet({
 					))}
 				</RowGroup>
 			)}
-			<Button look="outlined" label={cancelLabel ?? t("common.cancel")} onPress={() => sheet.close()} />
+			{(only ?? cancelLabel) && (
+				<Button look="outlined" label={cancelLabel ?? t("common.cancel")} onPress={() => sheet.close()} />
+			)}
 		</Sheet>
 	);
 }

@@ -28,7 +28,7 @@ function toDeviceEvent(event: Calendar.ExpoCalendarEvent, timeZone: string): Dev
 		sourceCalendarId: event.calendarId,
 		sourceEventId: event.id,
 		// Both platforms give null for an event without a title, whatever the types say.
-		title: event.title ?? "",
+		title: event.title || "",
 		allDay: event.allDay,
 		startAt: toTimestamp(startAt),
 		endAt: toTimestamp(endAt),
