@@ -31,9 +31,12 @@ function format(
 export const formatAmount = (amount: number, currency: string, locale: string): string =>
 	(amount < 0 ? "−" : "") + format(Math.abs(amount), currency, locale);
 
+/** Without the currency's sign: `1,234.56`. */
+export const formatFigure = (amount: number, currency: string, locale: string): string =>
+	FIGURE.exec(format(amount, currency, locale))?.[0] ?? "";
+
 /** Read from an amount, as some locales punctuate money their own way. */
-export const decimalMark = (locale: string): string =>
-	FIGURE.exec(format(110, "USD", locale))?.[0].charAt(1) ?? ".";
+export const decimalMark = (locale: string): string => formatFigure(110, "USD", locale).charAt(1);
 
 /** As an amount field holds it: `1234.56`. Thousands separators would be left astray by editing. */
 export function formatAmountDigits(amount: number, currency: string, locale: string): string {

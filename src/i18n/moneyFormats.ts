@@ -4,6 +4,7 @@ import {
 	decimalsOf,
 	formatAmount,
 	formatAmountDigits,
+	formatFigure,
 	parseAmount,
 	type Language,
 	type ParsedAmount,
@@ -29,6 +30,8 @@ export interface MoneyFormats {
 	signed(amount: number, currency?: string): string;
 	/** As an amount field holds it. */
 	digits(amount: number, currency?: string): string;
+	/** Typed text with its thousands marked, if it is an amount. */
+	grouped(text: string, currency: string): string | undefined;
 	/** A few characters without a currency sign, for a day cell or an axis. */
 	short(amount: number, currency?: string): string;
 	sign(currency?: string): string;
@@ -50,6 +53,10 @@ export function createMoneyFormats(language: Language, system: SystemSettings, o
 		digits: (amount, currency = own) => formatAmountDigits(amount, currency, locale),
 		sign: (currency = own) => currencySign(currency, locale),
 		parse: (text, currency = own) => parseAmount(text, currency, locale),
+		grouped(text, currency) {
+			const parsed = parseAmount(text, currency, locale);
+			return parsed.ok ? formatFigure(parsed.amount, currency, locale) : undefined;
+		},
 		short(amount, currency = own) {
 			const major = Math.abs(amount) / 10 ** decimalsOf(currency);
 			const [size, mark] = MAGNITUDES[language].find(([each]) => major >= each * 0.9995) ?? [1, ""];

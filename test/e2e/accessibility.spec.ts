@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { sampleData } from "../screens/dataSets";
+import { tourEventfulDay } from "../screens/eventfulDay";
 import { tourEmpty, tourSignedIn, tourSignedOut } from "../screens/tour";
 import { expect, test, TODAY } from "./fixtures";
 
@@ -30,7 +31,7 @@ for (const colorScheme of ["light", "dark"]) {
 		await tourSignedIn(phone, auditOf(phone), TODAY, marks);
 	});
 
-	test(`axe finds no serious fault before sign-in or on empty screens in ${colorScheme}`, async ({
+	test(`axe finds no serious fault before sign-in, on empty screens or in trouble in ${colorScheme}`, async ({
 		openPhone,
 		user,
 	}) => {
@@ -38,5 +39,6 @@ for (const colorScheme of ["light", "dark"]) {
 		await tourSignedOut(phone, auditOf(phone));
 		await phone.signIn(user.login);
 		await tourEmpty(phone, auditOf(phone), TODAY);
+		await tourEventfulDay(phone, auditOf(phone), TODAY, user);
 	});
 }

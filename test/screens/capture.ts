@@ -7,6 +7,7 @@ import { chromiumOptions } from "../support/chromium";
 import { PHONE, Phone } from "../support/Phone";
 import { exportWebBuild, WEB_BUILD } from "../support/webBuild";
 import { crowdedData, sampleData } from "./dataSets";
+import { tourEventfulDay } from "./eventfulDay";
 import { tourEmpty, tourSignedIn, tourSignedOut } from "./tour";
 
 const SMALL = { width: 320, height: 568 };
@@ -52,13 +53,13 @@ async function main() {
 	const dataSets = {
 		sample: await sampleData(backend, today),
 		crowded: await crowdedData(backend, today),
-		empty: await registerUser(backend),
 	};
 
 	async function capture([variant, { data = "sample", ...device }]: [string, any]) {
 		const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 2, ...device });
 		const phone = new Phone(page, device.locale ? "ja" : "en");
-		const { login, marks } = dataSets[data];
+		const account = dataSets[data] ?? (await registerUser(backend));
+		const { login, marks } = account;
 		let count = 0;
 		const visit = (name: string) =>
 			shoot(page, `screenshots/${variant}/${String(++count).padStart(2, "0")}-${name}`);
@@ -66,7 +67,12 @@ async function main() {
 		await page.goto(backend.url);
 		await tourSignedOut(phone, visit);
 		await phone.signIn(login);
-		await (marks ? tourSignedIn(phone, visit, today, marks) : tourEmpty(phone, visit, today));
+		if (marks) {
+			await tourSignedIn(phone, visit, today, marks);
+		} else {
+			await tourEmpty(phone, visit, today);
+			await tourEventfulDay(phone, visit, today, account);
+		}
 		await page.close();
 		console.log(`screenshots/${variant}: ${count} screens`);
 	}

@@ -21,6 +21,7 @@ export default function AmountField<Values extends FieldValues>({
 			{...field}
 			inputMode={decimalsOf(currency) > 0 ? "decimal" : "numeric"}
 			placeholder={money.digits(0, currency)}
+			atRest={(text) => money.grouped(text, currency)}
 			style={styles.figure}
 			leading={
 				<Label aria-hidden size="figure" tone="accent">

@@ -18,6 +18,7 @@ export default function ExactAmountInput({
 			returnKeyType="done"
 			selectTextOnFocus
 			boxStyle={styles.box}
+			atRest={(text) => money.grouped(text, currency)}
 			style={styles.figure}
 			leading={
 				<Label aria-hidden tone="accent" strong>

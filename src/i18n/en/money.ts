@@ -6,7 +6,7 @@ export default {
 	leftover: "Leftover",
 	thisMonth: "This month",
 	unchanged: "No change",
-	comparedWith: "Arrows compare with %{month}.",
+	comparedWith: "Compared with %{month}.",
 	wentToGoals: "%{amount} has gone to goals.",
 	cameFromGoals: "%{amount} came back from goals.",
 	leftOut: {

@@ -9,7 +9,7 @@ export default {
 	leftover: "余り",
 	thisMonth: "今月",
 	unchanged: "増減なし",
-	comparedWith: "矢印は%{month}との比較です。",
+	comparedWith: "%{month}との比較です。",
 	wentToGoals: "%{amount}を目標に回しました。",
 	cameFromGoals: "%{amount}を目標から戻しました。",
 	leftOut: "%{currency}の記録%{count}件は含まれていません。",

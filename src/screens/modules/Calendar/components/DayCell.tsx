@@ -78,7 +78,8 @@ function DayCell(props: Props): ReactElement {
 				<Label
 					size="tiny"
 					tone="red"
-					numberOfLines={1}
+					centered
+					numberOfLines={net === undefined ? 2 : 1}
 					maxFontSizeMultiplier={1}
 					style={[styles.small, styles.holiday]}
 				>
