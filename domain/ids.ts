@@ -13,7 +13,7 @@ export function newId(): string {
  * The same parts give the same id on every device. It is marked as a custom (version 8) UUID,
  * so that the server can stop anyone from taking an id that belongs to other parts.
  */
-export function deriveId(...parts: string[]): string {
+function deriveId(...parts: string[]): string {
 	const id = v5(parts.join("/"), NAMESPACE);
 	return `${id.slice(0, VERSION_DIGIT)}8${id.slice(VERSION_DIGIT + 1)}`;
 }

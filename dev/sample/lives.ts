@@ -8,7 +8,7 @@ import {
 	weekdayOf,
 	type Day,
 } from "@dayjar/domain";
-import { CATEGORY_COLORS } from "../../src/theme/palette";
+import { CATEGORY_SWATCHES } from "../../src/theme/palette";
 import type { Diary } from "./Diary";
 
 export interface SharedIds {
@@ -16,7 +16,7 @@ export interface SharedIds {
 	trip: string;
 }
 
-const { blue, orange, green, pink, teal } = CATEGORY_COLORS;
+const { blue, orange, green, pink, teal } = CATEGORY_SWATCHES;
 
 const monthEnd = (day: Day, monthsAhead = 0): Day => monthRange(shiftMonth(monthOf(day), monthsAhead)).to;
 

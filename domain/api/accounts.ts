@@ -6,7 +6,7 @@ import { problem } from "../records/values";
 export const LANGUAGES = ["en", "ja"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const emailValue = z
+const emailValue = z
 	.string()
 	.normalize("NFKC")
 	.trim()
@@ -16,13 +16,13 @@ export const emailValue = z
 	.pipe(z.email(problem("invalidEmail")));
 
 /** Normalised, because keyboards spell the same accented letter in different ways. */
-export const passwordValue = z
+const passwordValue = z
 	.string()
 	.normalize("NFKC")
 	.min(1, problem("required"))
 	.max(LIMITS.passwordMax, problem("tooLong", LIMITS.passwordMax));
 
-export const newPasswordValue = passwordValue.min(LIMITS.passwordMin, problem("passwordTooShort"));
+const newPasswordValue = passwordValue.min(LIMITS.passwordMin, problem("passwordTooShort"));
 
 export const profileSchema = FIELD_SCHEMAS.profile.omit({ deleted: true });
 

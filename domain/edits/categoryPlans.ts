@@ -10,7 +10,7 @@ type FiledKind = "event" | "todo" | "moneyRecord" | "goal";
  * follow their category, which Undo revives with them. Money and goals are never deleted, only detached:
  * the user's own here, so that Undo attaches them again, and other members' by the server.
  */
-export function deleteCategory(
+export function dissolveCategory(
 	source: RecordSource,
 	userId: string,
 	id: string,

@@ -4,13 +4,13 @@ import { daysApart, shiftDay, type Day } from "../time/days";
 import { balanceOf, savedIn } from "./balances";
 import type { GoalProgress } from "./progress";
 
-export interface HistoryEntry {
+export interface GoalEntry {
 	contribution: Contribution;
 	undone: boolean;
 }
 
 /** Newest first. An undo is not listed itself: it marks the entry that it reversed. */
-export function historyOf(contributions: readonly Contribution[]): HistoryEntry[] {
+export function historyOf(contributions: readonly Contribution[]): GoalEntry[] {
 	const reversed = new Set(contributions.map(({ reverses }) => reverses));
 	return contributions
 		.filter(({ reverses }) => reverses === null)

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import {
-	deleteEvent,
+	deleteOccurrences,
 	draftOf,
 	endingAt,
 	eventTimesOf,
@@ -51,7 +51,7 @@ function withSeries(day, fields, hour = 9) {
 		shown,
 		days: () => shown().map(({ firstDay }) => firstDay.slice(5)),
 		hours: (...range) => shown(...range).map(({ startAt }) => localTimeAt(startAt, ZONE).minutes / 60),
-		remove: (date, scope) => book.commit(deleteEvent(records, event(), date, scope)),
+		remove: (date, scope) => book.commit(deleteOccurrences(records, event(), date, scope)),
 		save(date, scope, edit) {
 			const plan = reviseEvent(records, revision(date, edit), scope, book.now);
 			return { ...plan, ...book.commit(plan.changes) };

@@ -32,7 +32,7 @@ export interface EventPlan {
 	droppedExceptions: number;
 }
 
-export function createEvent(source: RecordSource, id: string, draft: EventDraft, now: number): Change[] {
+export function scheduleEvent(source: RecordSource, id: string, draft: EventDraft, now: number): Change[] {
 	const { title, categoryId, notes, times, rule, subtasks } = draft;
 	const target = { eventId: id, repeats: rule.rrule !== "none", date: times.start.day, now };
 	return [
@@ -130,7 +130,12 @@ const REVISERS = { one: reviseOne, following: reviseFollowing, all: reviseAll };
 export const reviseEvent = (source: RecordSource, revision: Revision, scope: Scope, now: number): EventPlan =>
 	REVISERS[scope](source, revision, now);
 
-export function deleteEvent(source: RecordSource, event: CalendarEvent, date: Day, scope: Scope): Change[] {
+export function deleteOccurrences(
+	source: RecordSource,
+	event: CalendarEvent,
+	date: Day,
+	scope: Scope,
+): Change[] {
 	if (scope === "one") return [skipOccurrence(source, event.id, date)];
 	const keepsEarlier = scope === "following" && !isFirstOccurrence(event, date);
 	return [

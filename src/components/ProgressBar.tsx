@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { RADIUS, themed, usePalette } from "../theme";
+import { progressRole } from "./progressRole";
 
 export interface BarPart {
 	/** Of the whole bar, from 0 to 1. */
@@ -36,15 +37,7 @@ export default function ProgressBar({
 	const { fill } = usePalette().accent;
 	const still = useReducedMotion();
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={label}
-			aria-valuemin={0}
-			aria-valuemax={100}
-			aria-valuenow={percent}
-			style={[styles.track, { height }]}
-		>
+		<View {...progressRole(label, percent)} style={[styles.track, { height }]}>
 			{(parts?.length ? parts : [{ fraction: percent / 100 }]).map(({ fraction, color = fill }, index) => (
 				<Animated.View
 					key={index}

@@ -69,7 +69,7 @@ function withEachAccent(scheme: Scheme): Record<Accent, Palette> {
 export const PALETTES = { light: withEachAccent("light"), dark: withEachAccent("dark") };
 
 /** Mid-tones that stand out as dots on light and dark cards alike. */
-export const CATEGORY_COLORS = {
+export const CATEGORY_SWATCHES = {
 	blue: "#3B82F6",
 	orange: "#F0700F",
 	green: "#22A551",

@@ -56,6 +56,8 @@ export async function launchApp(user, replacements = {}) {
 	};
 
 	await new Credentials(services).write(user);
+	// Sync redraws the app at moments of its own, which no `act` can wrap.
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 	render(<App services={services} />);
 	await screen.findByRole("checkbox", { name: "Study" });
 	return phone;

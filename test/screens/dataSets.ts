@@ -2,7 +2,7 @@ import { LIMITS, monthOf, monthRange, daysIn, shiftDay } from "@dayjar/domain";
 import { Diary } from "../../dev/sample/Diary";
 import { TEST_LOGINS } from "../../dev/sample/logins";
 import { pushAll, seedSampleUsers } from "../../dev/sample/seed";
-import { CATEGORY_COLORS } from "../../src/theme/palette";
+import { CATEGORY_SWATCHES } from "../../src/theme/palette";
 import { registerUser } from "../support/ApiUser";
 import { PHONE } from "../support/Phone";
 
@@ -39,7 +39,7 @@ export async function crowdedData(backend, today) {
 	};
 
 	const diary = new Diary(today, PHONE.timezoneId, await user.all("budgetCategory"));
-	const categories = Object.entries(CATEGORY_COLORS).map(([name, color], sortOrder) =>
+	const categories = Object.entries(CATEGORY_SWATCHES).map(([name, color], sortOrder) =>
 		diary.add("category", { name: sortOrder === 0 ? marks.category : `The ${name} one`, color, sortOrder }),
 	);
 	const [shared] = categories;

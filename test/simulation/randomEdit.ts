@@ -1,5 +1,5 @@
 import {
-	deleteCategory,
+	dissolveCategory,
 	deleteGoal,
 	deposit,
 	draftOf,
@@ -106,7 +106,7 @@ export function randomEdit(records, userId, dice, now) {
 		() =>
 			dice.chance(0.5)
 				? deleteGoal(records, userId, some("goal"), day, { to: "leftover" })
-				: deleteCategory(records, userId, some("category").id, null),
+				: dissolveCategory(records, userId, some("category").id, null),
 	];
 
 	try {

@@ -1,6 +1,6 @@
 import {
-	deleteCategory,
-	deleteEvent,
+	dissolveCategory,
+	deleteOccurrences,
 	draftOf,
 	movedTo,
 	occurrencesBetween,
@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 const on = (date) => `2027-01-${String(date).padStart(2, "0")}`;
 const remove = (scope, date) => (records) =>
-	deleteEvent(records, records.get("event", eventId), on(date), scope);
+	deleteOccurrences(records, records.get("event", eventId), on(date), scope);
 
 const retime = (scope, date) => (records) => {
 	const event = records.get("event", eventId);
@@ -79,7 +79,7 @@ test("a split whose reply is lost is not taken for a conflict with itself", asyn
 test("a category whose items were to be kept is not deleted over one that a member added meanwhile", async () => {
 	await b.add("todo", { categoryId: family });
 	const moveTo = await a.add("category");
-	await a.commit((records) => deleteCategory(records, owner.id, family, moveTo), { atomic: false });
+	await a.commit((records) => dissolveCategory(records, owner.id, family, moveTo), { atomic: false });
 	await syncInTurn(b, a);
 
 	expect(a.records.get("category", family).deleted).toBe(false);

@@ -56,7 +56,7 @@ function shelvedAround<Item>(shelves: Shelves<Item>, from: Day, to: Day): Item[]
 	return Array.from(new Set([ALWAYS, ...monthsIn({ from, to })].flatMap((name) => shelf(shelves, name))));
 }
 
-export const selectHiddenLayers = ({ userPreferences }: AppState): readonly (string | null)[] =>
+const selectHiddenLayers = ({ userPreferences }: AppState): readonly (string | null)[] =>
 	userPreferences.hiddenLayers;
 
 /** In the user's order. */

@@ -1,6 +1,6 @@
 import {
-	createEvent,
-	deleteEvent,
+	scheduleEvent,
+	deleteOccurrences,
 	deletionScopes,
 	EditRefused,
 	reviseEvent,
@@ -53,7 +53,7 @@ export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits 
 	}
 
 	return {
-		create: (draft) => commit((records) => createEvent(records, eventId, draft, now())),
+		create: (draft) => commit((records) => scheduleEvent(records, eventId, draft, now())),
 
 		async revise(opened, edited) {
 			const revision = (): Revision => ({ event: currentEvent(), occurrenceDate, opened, edited });
@@ -85,7 +85,9 @@ export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits 
 			const scope = choices.length > 1 ? await ask({ title: t("repeats.deleteTitle"), choices }) : "all";
 			if (!scope) return "stay";
 			const announce = t("common.deleted", { name: currentEvent().title });
-			return commit((records) => deleteEvent(records, currentEvent(), occurrenceDate, scope), { announce });
+			return commit((records) => deleteOccurrences(records, currentEvent(), occurrenceDate, scope), {
+				announce,
+			});
 		},
 	};
 }

@@ -1,4 +1,4 @@
-import { countFiled, deleteCategory, type Category } from "@dayjar/domain";
+import { countFiled, dissolveCategory, type Category } from "@dayjar/domain";
 import { useCommit } from "../../../hooks/useCommit";
 import { useQuestion, type Choice } from "../../../hooks/useQuestion";
 import { useWords } from "../../../i18n";
@@ -40,7 +40,7 @@ export function useCategoryRemoval(): (category: Category) => Promise<unknown> {
 		const question = { title: t("common.deleteNamed", { name }), message: consequences.join(" "), choices };
 		const moveTo = consequences.length > 0 ? await ask(question) : null;
 		if (moveTo === undefined) return "stay";
-		return commit((records) => deleteCategory(records, user.id, id, moveTo), {
+		return commit((records) => dissolveCategory(records, user.id, id, moveTo), {
 			atomic: false,
 			announce: t("common.deleted", { name }),
 		});

@@ -1,9 +1,9 @@
 import type { GoalProgress } from "@dayjar/domain";
 import { useAppState } from "../../../store/hooks";
 import { selectUserId } from "../../../store/selectors";
-import { CATEGORY_COLORS, usePalette } from "../../../theme";
+import { CATEGORY_SWATCHES, usePalette } from "../../../theme";
 
-const { violet, sky, pink, teal, slate } = CATEGORY_COLORS;
+const { violet, sky, pink, teal, slate } = CATEGORY_SWATCHES;
 const OTHERS = [violet, sky, pink, teal];
 
 /** The user's own part is amber, and green once the goal is reached. */

@@ -8,7 +8,7 @@ import Label from "../../../../components/Label";
 import { useWords } from "../../../../i18n";
 import { useAppState } from "../../../../store/hooks";
 import { selectDisplayName } from "../../../../store/selectors";
-import { CATEGORY_COLORS, layout } from "../../../../theme";
+import { CATEGORY_SWATCHES, layout } from "../../../../theme";
 
 export default function FirstCategoryPrompt(): ReactElement {
 	const navigation = useNavigation();
@@ -17,7 +17,7 @@ export default function FirstCategoryPrompt(): ReactElement {
 	return (
 		<Card>
 			<View style={layout.row}>
-				{Object.values(CATEGORY_COLORS)
+				{Object.values(CATEGORY_SWATCHES)
 					.slice(0, 5)
 					.map((color) => (
 						<Dot key={color} color={color} size={14} />

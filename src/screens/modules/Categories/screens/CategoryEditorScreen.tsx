@@ -14,11 +14,11 @@ import { useOpenedRecord } from "../../../../hooks/useOpenedRecord";
 import { useWords } from "../../../../i18n";
 import { useAppState } from "../../../../store/hooks";
 import { selectCategories, selectUserId } from "../../../../store/selectors";
-import { CATEGORY_COLORS } from "../../../../theme";
+import { CATEGORY_SWATCHES } from "../../../../theme";
 import type { ScreenProps } from "../../../../types/routes";
 import { useCategoryRemoval } from "../useCategoryRemoval";
 
-const COLOR_NAMES = Object.keys(CATEGORY_COLORS) as (keyof typeof CATEGORY_COLORS)[];
+const COLOR_NAMES = Object.keys(CATEGORY_SWATCHES) as (keyof typeof CATEGORY_SWATCHES)[];
 
 export default function CategoryEditorScreen({
 	navigation,
@@ -32,13 +32,13 @@ export default function CategoryEditorScreen({
 	const { id, opened } = useOpenedRecord("category", route.params.categoryId);
 	const current = opened && categories.find((category) => category.id === id);
 
-	const unusedColor = Object.values(CATEGORY_COLORS).find(
+	const unusedColor = Object.values(CATEGORY_SWATCHES).find(
 		(each) => !categories.some(({ color }) => color === each),
 	);
 	const form = useForm({
 		defaultValues: opened ?? {
 			name: "",
-			color: unusedColor ?? CATEGORY_COLORS.blue,
+			color: unusedColor ?? CATEGORY_SWATCHES.blue,
 			sortOrder: nextSortOrder(categories),
 		},
 		resolver: zodResolver(FIELD_SCHEMAS.category),
@@ -50,9 +50,9 @@ export default function CategoryEditorScreen({
 	);
 
 	const swatches = COLOR_NAMES.map((name) => ({
-		value: CATEGORY_COLORS[name],
+		value: CATEGORY_SWATCHES[name],
 		name: t(`categories.colors.${name}`),
-		face: <Dot color={CATEGORY_COLORS[name]} size={32} />,
+		face: <Dot color={CATEGORY_SWATCHES[name]} size={32} />,
 	}));
 
 	return (

@@ -2,6 +2,7 @@ import { budgetLevel, percentOf, type BudgetLevel } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
+import { progressRole } from "../../../../components/progressRole";
 import { useContentWidth } from "../../../../hooks/useContentWidth";
 import { RADIUS, themed, usePalette } from "../../../../theme";
 
@@ -30,16 +31,7 @@ export default function SpendingBar({ label, text, spent, limit, monthTotal }: P
 	const percent = spent === 0 ? 0 : percentOf(spent, limit ?? monthTotal);
 
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={label}
-			aria-valuemin={0}
-			aria-valuemax={100}
-			aria-valuenow={percent}
-			aria-valuetext={text}
-			style={styles.track}
-		>
+		<View {...progressRole(label, percent)} aria-valuetext={text} style={styles.track}>
 			{/* One upright bar, as wide as the spending: the library's horizontal mode only turns a chart on its side. */}
 			{spent > 0 && (
 				<View aria-hidden>

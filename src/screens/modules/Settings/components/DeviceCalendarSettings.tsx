@@ -5,7 +5,7 @@ import Row from "../../../../components/Row";
 import SwitchRow from "../../../../components/SwitchRow";
 import { useWords } from "../../../../i18n";
 import { useAppState, useRuntime, useSession } from "../../../../store/hooks";
-import { CATEGORY_COLORS } from "../../../../theme";
+import { CATEGORY_SWATCHES } from "../../../../theme";
 import SettingsGroup from "./SettingsGroup";
 
 export default function DeviceCalendarSettings(): ReactElement {
@@ -42,7 +42,7 @@ export default function DeviceCalendarSettings(): ReactElement {
 				calendars.map(({ id, title, color }) => (
 					<SwitchRow
 						key={id}
-						leading={<Dot color={color ?? CATEGORY_COLORS.slate} size={22} />}
+						leading={<Dot color={color ?? CATEGORY_SWATCHES.slate} size={22} />}
 						title={title}
 						on={chosen.includes(id)}
 						onChange={(on) =>

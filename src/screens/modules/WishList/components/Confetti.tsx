@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import Animated, { type CSSAnimationKeyframes } from "react-native-reanimated";
-import { CATEGORY_COLORS } from "../../../../theme";
+import { CATEGORY_SWATCHES } from "../../../../theme";
 
-const COLORS = Object.values(CATEGORY_COLORS);
+const COLORS = Object.values(CATEGORY_SWATCHES);
 /** Spreads any number of dots evenly around a circle. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 

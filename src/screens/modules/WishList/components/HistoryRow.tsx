@@ -1,4 +1,4 @@
-import { undoContribution, type HistoryEntry } from "@dayjar/domain";
+import { undoContribution, type GoalEntry } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Badge from "../../../../components/Badge";
@@ -13,7 +13,7 @@ import { describeSource } from "../../../../i18n/describeSource";
 import { useSession } from "../../../../store/hooks";
 import { layout, SPACE } from "../../../../theme";
 
-export default function HistoryRow({ contribution, undone }: HistoryEntry): ReactElement {
+export default function HistoryRow({ contribution, undone }: GoalEntry): ReactElement {
 	const { userId, localDate, currency, purpose } = contribution;
 	const words = useWords();
 	const { t, dates, money } = words;
