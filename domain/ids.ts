@@ -18,6 +18,8 @@ function deriveId(...parts: string[]): string {
 	return `${id.slice(0, VERSION_DIGIT)}8${id.slice(VERSION_DIGIT + 1)}`;
 }
 
+export const digestOf = (values: unknown[]): string => v5(JSON.stringify(values), NAMESPACE);
+
 export const isDerivedId = (id: string): boolean => id[VERSION_DIGIT] === "8";
 
 export const exceptionId = (eventId: string, occurrenceDate: Day): string =>

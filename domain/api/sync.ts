@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Edit } from "../edits/changes";
 import { premiseSchema } from "../edits/premises";
-import type { Refusal } from "../edits/rules";
+import type { Refusal } from "../edits/refusals";
 import { FIELD_SCHEMAS } from "../records/schemas";
 import type { AnyRecord, RecordKey } from "../records/types";
 import { anyTimestampValue, idValue } from "../records/values";

@@ -4,8 +4,8 @@ import { FIELD_SCHEMAS } from "../records/schemas";
 import type { FieldsOf, RecordOf, Synced, WritableKind } from "../records/types";
 import { canSee } from "./access";
 import { changedNames, pickFields, type Edit, type LooseFields } from "./changes";
-import { stillHolds, subjectOf } from "./premises";
-import { refusalOf, type Refusal } from "./rules";
+import type { Refusal } from "./refusals";
+import { refusalOf } from "./rules";
 
 type WritableRecord = RecordOf<WritableKind>;
 
@@ -59,10 +59,6 @@ export function applyEdit(source: RecordSource, userId: string, edit: Edit): Out
 
 	const changed = changedNames(kind, before, parsed.data);
 	if (before && changed.length === 0) return { ok: true, before, after: before };
-
-	const { premise } = edit;
-	if (premise && !canSee(source, userId, subjectOf(premise))) return { ok: false, reason: "noAccess" };
-	if (premise && !stillHolds(source, premise)) return { ok: false, reason: "changedMeanwhile" };
 
 	const updatedAt = before && before.updatedAt > edit.updatedAt ? before.updatedAt : edit.updatedAt;
 	const start = before ?? { id, version: 0, ...ASSIGNED_FIELDS[kind]?.(userId) };

@@ -34,7 +34,7 @@ export function dissolveCategory(
 			kind: "category",
 			id,
 			fields: { deleted: true },
-			premise: keepsItems ? { that: "categoryIsEmpty", id } : undefined,
+			premise: keepsItems ? { that: "isEmpty", kind: "category", id } : undefined,
 		},
 	];
 }

@@ -22,15 +22,20 @@ export interface Edit {
 	premise?: Premise;
 }
 
+/** The most UTF-8 bytes that an edit can take up in a push. */
+export const editBytes = ({ fields, premise }: Edit): number =>
+	JSON.stringify([fields, premise]).length * 3 + 200;
+
 export const pickFields = (record: object, names: readonly string[]): LooseFields =>
 	Object.fromEntries(names.map((name) => [name, fieldOf(record, name)]));
 
+export const writableNamesIn = (kind: WritableKind, fields: object): string[] =>
+	Object.keys(FIELD_SCHEMAS[kind].shape).filter((name) => fieldOf(fields, name) !== undefined);
+
 /** The writable fields that `after` sets to something other than `before`. */
 export function changedNames(kind: WritableKind, before: object | undefined, after: object): string[] {
-	return Object.keys(FIELD_SCHEMAS[kind].shape).filter((name) => {
-		const value = fieldOf(after, name);
-		return value !== undefined && !(before && dequal(fieldOf(before, name), value));
-	});
+	const names = writableNamesIn(kind, after);
+	return before ? names.filter((name) => !dequal(fieldOf(before, name), fieldOf(after, name))) : names;
 }
 
 /**

@@ -5,5 +5,6 @@ export * from "./changes";
 export * from "./premises";
 export * from "./prepare";
 export * from "./refile";
+export * from "./refusals";
 export * from "./rules";
 export * from "./undo";

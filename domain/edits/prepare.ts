@@ -6,8 +6,17 @@ import type { RecordSource } from "../records/RecordSet";
 import type { AnyRecord } from "../records/types";
 import { toTimestamp } from "../time/zones";
 import { applyEdit, type Applied } from "./applyEdit";
-import { changedFields, changedNames, pickFields, type Change, type Edit, type LooseFields } from "./changes";
-import type { Refusal } from "./rules";
+import {
+	changedFields,
+	editBytes,
+	pickFields,
+	writableNamesIn,
+	type Change,
+	type Edit,
+	type LooseFields,
+} from "./changes";
+import { endsAsBefore, type Premise } from "./premises";
+import { EditRefused, type Refusal } from "./refusals";
 import { undoOf } from "./undo";
 
 /** An edit on the device, until the server accepts it. */
@@ -20,12 +29,6 @@ export interface UnsentEdit extends Edit {
 	refusal?: Refusal;
 }
 
-export class EditRefused extends Error {
-	constructor(readonly reason: Refusal) {
-		super(`The edit was refused: ${reason}`);
-	}
-}
-
 export interface Author {
 	userId: string;
 	now: number;
@@ -34,14 +37,21 @@ export interface Author {
 	atomic: boolean;
 }
 
-/** The most UTF-8 bytes that an edit can take up in a push. */
-export const editBytes = ({ fields }: Edit): number => JSON.stringify(fields).length * 3 + 200;
-
 function fieldsToSend({ kind, id, fields }: Change, { before, after }: Applied): LooseFields {
 	if (before) return changedFields(kind, before, after as Change["fields"]);
 	// The user's currency may change before this is sent, and a derived id may name a record deleted elsewhere.
 	const implied = [...("currency" in after ? ["currency"] : []), ...(isDerivedId(id) ? ["deleted"] : [])];
-	return pickFields(after, [...changedNames(kind, undefined, fields), ...implied]);
+	return pickFields(after, [...writableNamesIn(kind, fields), ...implied]);
+}
+
+/** Laid over a split made elsewhere, any new ending would let both halves of the series cover the same days. */
+function premiseOf(
+	source: RecordSource,
+	{ kind, id, premise }: Change,
+	sent: LooseFields,
+): Premise | undefined {
+	const movesEnding = (kind === "event" || kind === "todo") && "repeatUntil" in sent && source.get(kind, id);
+	return premise ?? (movesEnding ? endsAsBefore(source, { kind, id }) : undefined);
 }
 
 /** Checks changes against the rules and turns them into edits, along with the changes that would undo them. */
@@ -63,14 +73,8 @@ export function prepareEdits(
 		if (!outcome.ok) throw new EditRefused(outcome.reason);
 		if (outcome.after === current) continue;
 
-		const edit = {
-			kind,
-			id,
-			fields: fieldsToSend(change, outcome),
-			updatedAt,
-			group,
-			premise: change.premise,
-		};
+		const fields = fieldsToSend(change, outcome);
+		const edit = { kind, id, fields, updatedAt, group, premise: premiseOf(trial, change, fields) };
 		edits.push({ ...edit, key: firstKey + edits.length, record: outcome.after, creates: !current });
 		trial.set(kind, id, outcome.after);
 		const inverse = undoOf(trial, edit, outcome);

@@ -1,7 +1,7 @@
 import { exceptionId, newId } from "../ids";
 import { keyText, ownerOf, parentKeyOf, traitsOf } from "../records/kinds";
 import type { RecordSource } from "../records/RecordSet";
-import { changedNames, pickFields, type Change } from "./changes";
+import { pickFields, writableNamesIn, type Change } from "./changes";
 import type { UnsentEdit } from "./prepare";
 
 /** Refused edits that the user thinks of as one thing, such as an event with its subtasks. In order. */
@@ -12,9 +12,10 @@ export function refusedItems(edits: readonly UnsentEdit[]): RefusedItem[] {
 	const byTie = new Map<string | undefined, RefusedItem>();
 	for (const edit of edits) {
 		const parent = parentKeyOf(edit.kind, edit.record);
-		let item = byTie.get(edit.group) ?? byTie.get(keyText(edit)) ?? byTie.get(parent && keyText(parent));
-		if (item) item.push(edit);
-		else items.push((item = [edit]));
+		const tied = byTie.get(edit.group) ?? byTie.get(keyText(edit)) ?? byTie.get(parent && keyText(parent));
+		const item = tied ?? [edit];
+		if (tied) tied.push(edit);
+		else items.push(item);
 
 		byTie.set(keyText(edit), item);
 		if (edit.group) byTie.set(edit.group, item);
@@ -28,14 +29,18 @@ const sitsInCategory = ({ kind }: UnsentEdit): boolean => traitsOf(kind).parent?
 const isOthers = ({ kind, record }: UnsentEdit, userId: string): boolean =>
 	(ownerOf(kind, record) ?? userId) !== userId;
 
+/** It was made on a footing that is gone, so it can be neither refiled nor sent again. */
+export const isOutdated = (item: RefusedItem): boolean =>
+	item.some(({ refusal }) => refusal === "changedMeanwhile");
+
+const lacksHome = ({ refusal = "invalid" }: UnsentEdit): boolean =>
+	["noAccess", "categoryDeleted", "invalid"].includes(refusal);
+
 /** The edit whose record another category could take. */
 export const refilableEdit = (item: RefusedItem, userId: string): UnsentEdit | undefined =>
-	item.find(
-		(edit) =>
-			sitsInCategory(edit) &&
-			!isOthers(edit, userId) &&
-			["noAccess", "categoryDeleted", "invalid"].includes(edit.refusal ?? ""),
-	);
+	isOutdated(item)
+		? undefined
+		: item.find((edit) => sitsInCategory(edit) && !isOthers(edit, userId) && lacksHome(edit));
 
 export const retryChanges = (item: RefusedItem): Change[] =>
 	item.map(({ kind, id, fields, premise }) => ({ kind, id, fields, premise }));
@@ -79,7 +84,7 @@ export function refileChanges(
 			{
 				kind,
 				id: copyId,
-				fields: { ...pickFields(record, changedNames(kind, undefined, record)), ...relinked },
+				fields: { ...pickFields(record, writableNamesIn(kind, record)), ...relinked },
 			},
 		];
 	});

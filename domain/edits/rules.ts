@@ -5,25 +5,11 @@ import { fieldsClosedTo, parentKeyOf, traitsOf } from "../records/kinds";
 import { isLive } from "../records/order";
 import type { RecordSource } from "../records/RecordSet";
 import type { RecordOf, WritableKind } from "../records/types";
-import { scheduleOf } from "../repeats/occurrences";
-import { monthOf } from "../time/days";
+import { endsBefore } from "../repeats/occurrences";
+import { monthOf, type Day } from "../time/days";
 import { canSee } from "./access";
 import { changedNames } from "./changes";
-
-/** Why an edit is not applied. `noAccess` covers "does not exist" too, so strangers learn nothing. */
-export type Refusal =
-	| "invalid"
-	| "noAccess"
-	| "ownerOnly"
-	| "unchangeable"
-	| "categoryDeleted"
-	| "changedMeanwhile"
-	| "tooManySubtasks"
-	| "wrongCurrency"
-	| "overdrawn"
-	| "holdsOthersMoney"
-	| "pastLeftover"
-	| "tooManyEdits";
+import type { Refusal } from "./refusals";
 
 export interface Attempt<K extends WritableKind = WritableKind> {
 	source: RecordSource;
@@ -86,11 +72,14 @@ function checkPurchaseMonth({ userId, before, after }: Attempt<"moneyRecord">): 
 	return unless(!moved || after.ownerId === userId, "ownerOnly");
 }
 
-/** An exception past the end of its series would show nowhere: the series was split or cut short meanwhile. */
-function checkSeriesReaches({ source, after }: Attempt<"eventException">): Refusal | undefined {
-	const series = source.get("event", after.eventId);
-	if (after.deleted || !series || series.rrule === "none") return undefined;
-	return unless(scheduleOf(series).next(after.occurrenceDate, 1).length > 0, "changedMeanwhile");
+/** An exception or a tick past the end of its series would show nowhere: it was split or cut short meanwhile. */
+function checkSeriesReaches(
+	source: RecordSource,
+	eventId: string | undefined,
+	date: Day,
+): Refusal | undefined {
+	const series = eventId && source.get("event", eventId);
+	return unless(!series || !endsBefore(series, date), "changedMeanwhile");
 }
 
 function checkTodoReaches({ source, after }: Attempt<"todoCompletion">): Refusal | undefined {
@@ -116,11 +105,16 @@ const RULES: { [K in WritableKind]: Rule<K>[] } = {
 	event: [checkParent],
 	eventException: [
 		checkParent,
-		checkSeriesReaches,
+		({ source, after }) =>
+			after.deleted ? undefined : checkSeriesReaches(source, after.eventId, after.occurrenceDate),
 		({ after }) => claimsOwnId(after.id, exceptionId(after.eventId, after.occurrenceDate)),
 	],
 	subtask: [checkParent, checkSubtaskCount],
-	subtaskCompletion: [checkParent],
+	subtaskCompletion: [
+		checkParent,
+		({ source, after }) =>
+			checkSeriesReaches(source, source.get("subtask", after.subtaskId)?.eventId, after.date),
+	],
 	todo: [checkParent],
 	todoCompletion: [checkParent, checkTodoReaches],
 	budgetCategory: [],
@@ -128,7 +122,12 @@ const RULES: { [K in WritableKind]: Rule<K>[] } = {
 		checkParent,
 		({ after }) => claimsOwnId(after.id, budgetLimitId(after.budgetCategoryId, after.month, after.currency)),
 	],
-	moneyRecord: [checkPurchaseMonth, checkParent, checkSpendingCategory],
+	moneyRecord: [
+		({ after }) => unless(!after.fromSavings || after.type === "expense", "invalid"),
+		checkPurchaseMonth,
+		checkParent,
+		checkSpendingCategory,
+	],
 	goal: [checkGoal, checkParent],
 	contribution: [checkContribution],
 };

@@ -15,9 +15,13 @@ export function undoOf(
 	if ("reverses" in after) {
 		// Taking an undo back enters the original afresh, so that it stands in the history again.
 		const original = after.reverses ? source.get("contribution", after.reverses) : undefined;
-		return original
-			? { kind: "contribution", id: newId(), fields: { ...original, deleted: false } }
-			: reversalOf(after);
+		if (!original) return reversalOf(after);
+		return {
+			kind: "contribution",
+			id: newId(),
+			fields: { ...original, deleted: false },
+			premise: { that: "isUndone", kind: "contribution", id: original.id },
+		};
 	}
 	if (kind === "eventException" && !before) return removeException(after);
 	if (traitsOf(kind).appendOnly) return undefined;

@@ -36,5 +36,6 @@ export function reversalOf(original: Contribution): Change<"contribution"> {
 			batchId: batchId && reversalId(batchId),
 			reverses: id,
 		},
+		premise: { that: "stands", kind: "contribution", id },
 	};
 }

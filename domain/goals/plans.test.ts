@@ -1,13 +1,13 @@
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import {
 	allocate,
 	deleteGoal,
 	deleteMoneyRecord,
 	deposit,
-	followPurchase,
 	leftoverIn,
 	recordPurchase,
 	savedIn,
+	saveMoneyRecord,
 	takeBack,
 	takeOut,
 	undoContribution,
@@ -103,22 +103,30 @@ test("deleting a purchase's expense returns the savings, and Undo spends them ag
 	expect(records.get("goal", laptop.id).boughtOn).toBeNull();
 });
 
-test("a purchase that is moved to another month takes its savings along", () => {
-	give({ [laptop.id]: 3_000 });
-	book.commit(
-		recordPurchase(records, purse.userId, laptop, {
-			amount: 3_000,
-			budgetCategoryId: book.budgetId,
-			localDate: "2027-03-01",
-		}),
-	);
-	const { id } = records.all("moneyRecord").at(-1);
-	const localDate = "2027-02-28";
-	book.commit([
-		{ kind: "moneyRecord", id, fields: { localDate } },
-		...followPurchase(records, purse.userId, id, localDate),
-	]);
-	expect([leftover("2027-02").leftover, leftover("2027-03").leftover, saved(laptop)]).toEqual([0, 0, 0]);
+describe("correcting a purchase of 2,500 from savings of 3,000", () => {
+	function correct(fields) {
+		give({ [laptop.id]: 3_000 });
+		const purchase = { amount: 2_500, budgetCategoryId: book.budgetId, localDate: "2027-03-01" };
+		book.commit(recordPurchase(records, purse.userId, laptop, purchase));
+		book.commit(saveMoneyRecord(records, purse.userId, records.all("moneyRecord").at(-1).id, fields));
+		return {
+			february: leftover("2027-02").leftover,
+			march: leftover("2027-03").leftover,
+			saved: saved(laptop),
+		};
+	}
+
+	test.each([
+		[{ localDate: "2027-02-28" }, { february: 0, march: 0, saved: 500 }],
+		[{ amount: 2_000 }, { february: 0, march: 0, saved: 1_000 }],
+		[{ amount: 3_200 }, { february: 0, march: -200, saved: 0 }],
+	])("to %o takes the savings along", (fields, expected) => {
+		expect(correct(fields)).toEqual(expected);
+	});
+
+	test("into income is refused", () => {
+		expect(() => correct({ type: "income" })).toThrow("invalid");
+	});
 });
 
 test("deleting a goal hands its money on and leaves past months as they were", () => {

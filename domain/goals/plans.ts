@@ -1,6 +1,6 @@
 import { compareCodes, groupBy } from "../collections";
-import type { Change } from "../edits/changes";
-import { EditRefused } from "../edits/prepare";
+import { changedNames, type Change } from "../edits/changes";
+import { EditRefused } from "../edits/refusals";
 import { newId } from "../ids";
 import { LIMITS } from "../limits";
 import { summarize } from "../money/summary";
@@ -94,6 +94,8 @@ export const markBought = ({ id, boughtOn }: Goal, day: Day): Change => ({
 	fields: { status: "archived", boughtOn: boughtOn ?? day },
 });
 
+export const archiveGoal = (id: string): Change => ({ kind: "goal", id, fields: { status: "archived" } });
+
 export const reopenGoal = (id: string): Change => ({
 	kind: "goal",
 	id,
@@ -127,22 +129,26 @@ export function recordPurchase(records: RecordSet, userId: string, goal: Goal, p
 	];
 }
 
-/** When a purchase's expense moves to another month, the savings that paid for it have to go along. */
-export function followPurchase(
+const paymentFor = (records: RecordSet, expenseId: string): Contribution | undefined =>
+	standingEntries(records.all("contribution")).find(({ batchId }) => batchId === expenseId);
+
+/** When a purchase's expense changes its amount or its month, the savings that paid for it follow. */
+export function saveMoneyRecord(
 	records: RecordSet,
 	userId: string,
-	expenseId: string,
-	localDate: Day,
+	id: string,
+	fields: Partial<FieldsOf<"moneyRecord">>,
 ): Change[] {
-	const month = monthOf(localDate);
-	return standingEntries(records.all("contribution"))
-		.filter(
-			(entry) => entry.batchId === expenseId && entry.userId === userId && entry.fromLeftoverMonth !== month,
-		)
-		.flatMap((entry) => [
-			reversalOf(entry),
-			...entries({ ...entry, deleted: false, localDate, fromLeftoverMonth: month }),
-		]);
+	const saved: Change = { kind: "moneyRecord", id, fields };
+	const expense = records.get("moneyRecord", id);
+	const payment = expense?.fromSavings && (fields.amount ?? fields.localDate) && paymentFor(records, id);
+	if (!payment || payment.userId !== userId) return [saved];
+
+	const { amount, localDate } = { ...expense, ...fields };
+	const available = balanceOf(userId, records.childrenOf("contribution", payment.goalId)) - payment.amount;
+	const revised = { amount: -Math.min(amount, available), fromLeftoverMonth: monthOf(localDate) };
+	if (changedNames("contribution", payment, revised).length === 0) return [saved];
+	return [saved, reversalOf(payment), ...entries({ ...payment, ...revised, localDate, deleted: false })];
 }
 
 export function deleteGoal(
@@ -179,7 +185,7 @@ export function undoContribution(records: RecordSet, entry: Contribution): Chang
 
 /** Deleting a purchase's expense undoes the purchase, or its savings would turn up in the leftover. */
 export function deleteMoneyRecord(records: RecordSet, id: string): Change[] {
-	const payment = standingEntries(records.all("contribution")).find(({ batchId }) => batchId === id);
+	const payment = paymentFor(records, id);
 	return payment
 		? undoContribution(records, payment)
 		: [{ kind: "moneyRecord", id, fields: { deleted: true } }];

@@ -14,7 +14,11 @@ type Split = (amount: number, goals: readonly Claim[]) => Shares;
 function inTurn(amount: number, goals: readonly Claim[], wants: (claim: Claim) => number): Shares {
 	const shares: Shares = {};
 	let left = amount;
-	for (const claim of goals) left -= shares[claim.goal.id] = Math.min(left, wants(claim));
+	for (const claim of goals) {
+		const share = Math.min(left, wants(claim));
+		shares[claim.goal.id] = share;
+		left -= share;
+	}
 	return shares;
 }
 

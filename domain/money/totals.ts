@@ -55,18 +55,17 @@ export function leftoverOf(
 	};
 }
 
-export interface EarlierLeftover {
-	month: Month;
-	leftover: number;
+export interface EarlierLeftover extends Pick<Leftover, "month" | "leftover" | "overAllocated"> {
 	/** What the months since have fallen short by, which this money may already have covered. */
 	deficitSince: number;
 }
 
-/** Takes the months from the current one backwards, and gives the earlier ones that still hold money. */
+/** Takes the months from the current one backwards, and gives the earlier ones that hold money or gave too much. */
 export function earlierLeftovers(newestFirst: readonly Leftover[]): EarlierLeftover[] {
 	let deficitSince = 0;
-	return newestFirst.flatMap(({ month, leftover }, index) => {
+	return newestFirst.flatMap(({ month, leftover, overAllocated }, index) => {
 		deficitSince += Math.max(0, -leftover);
-		return index > 0 && leftover > 0 ? [{ month, leftover, deficitSince }] : [];
+		const unsettled = leftover > 0 || overAllocated > 0;
+		return index > 0 && unsettled ? [{ month, leftover, overAllocated, deficitSince }] : [];
 	});
 }

@@ -1,5 +1,5 @@
 import type { Change } from "../edits/changes";
-import { seriesGoesOn } from "../edits/premises";
+import { goesOnAsBefore } from "../edits/premises";
 import { exceptionId, newId } from "../ids";
 import type { RecordSource } from "../records/RecordSet";
 import type { CalendarEvent, EventException, FieldsOf } from "../records/types";
@@ -12,7 +12,7 @@ import {
 	removeException,
 	skipOccurrence,
 } from "./exceptionPlans";
-import { scheduleOf } from "./occurrences";
+import { endsBefore, scheduleOf } from "./occurrences";
 import {
 	anchorOf,
 	endingBefore,
@@ -64,6 +64,12 @@ const subtaskLists = ({ opened, edited }: Revision): Parameters<typeof saveSubta
 	edited: edited.subtasks,
 });
 
+/** Leaves out ticks past the revised ending. */
+const fitsIn =
+	(series: FieldsOf<"event">) =>
+	({ kind, fields }: Change): boolean =>
+		!(kind === "subtaskCompletion" && fields.date && endsBefore(series, fields.date));
+
 function reviseOne(source: RecordSource, revision: Revision, now: number): EventPlan {
 	const target = { eventId: revision.event.id, repeats: true, date: revision.occurrenceDate, now };
 	const changes = [
@@ -90,16 +96,15 @@ function reviseAll(source: RecordSource, revision: Revision, now: number): Event
 				? { kind: "eventException", id: revised.id, fields: revised }
 				: removeException(exception);
 		}),
-		...saveSubtasks(source, subtaskLists(revision), target, ticksMove),
+		...saveSubtasks(source, subtaskLists(revision), target, ticksMove).filter(fitsIn(fields)),
 	];
 	return { changes, droppedExceptions: dropped };
 }
 
-const endBefore = (source: RecordSource, event: CalendarEvent, date: Day): Change => ({
+const cutShort = (event: CalendarEvent, date: Day): Change => ({
 	kind: "event",
 	id: event.id,
 	fields: endingBefore(event, date),
-	premise: seriesGoesOn(source, event.id, date),
 });
 
 function reviseFollowing(source: RecordSource, revision: Revision, now: number): EventPlan {
@@ -113,14 +118,21 @@ function reviseFollowing(source: RecordSource, revision: Revision, now: number):
 
 	const target = { eventId, repeats: fields.rrule !== "none", date: anchorOf(revision), now };
 	const changes: Change[] = [
-		{ kind: "event", id: eventId, fields, premise: seriesGoesOn(source, event.id, date) },
-		endBefore(source, event, date),
+		{
+			kind: "event",
+			id: eventId,
+			fields,
+			premise: goesOnAsBefore(source, { kind: "event", id: event.id }, date),
+		},
+		cutShort(event, date),
 		...later.map(removeException),
 		...kept.map((exception): Change => {
 			const id = exceptionId(eventId, exception.occurrenceDate);
 			return { kind: "eventException", id, fields: { ...exception, eventId } };
 		}),
-		...copySubtasks(source, subtaskLists(revision), { eventId: event.id, date }, target),
+		...copySubtasks(source, subtaskLists(revision), { eventId: event.id, date }, target).filter(
+			fitsIn(fields),
+		),
 	];
 	return { changes, droppedExceptions: dropped };
 }
@@ -138,9 +150,5 @@ export function deleteOccurrences(
 ): Change[] {
 	if (scope === "one") return [skipOccurrence(source, event.id, date)];
 	const keepsEarlier = scope === "following" && !isFirstOccurrence(event, date);
-	return [
-		keepsEarlier
-			? endBefore(source, event, date)
-			: { kind: "event", id: event.id, fields: { deleted: true } },
-	];
+	return [keepsEarlier ? cutShort(event, date) : { kind: "event", id: event.id, fields: { deleted: true } }];
 }

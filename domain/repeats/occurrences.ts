@@ -62,6 +62,9 @@ export function seriesStartOf({ allDay, startAt, timeZone }: Omit<EventTimes, "e
 export const scheduleOf = (event: EventTimes & RepeatRule): Schedule =>
 	new Schedule(seriesStartOf(event), event);
 
+export const endsBefore = (event: EventTimes & RepeatRule, date: Day): boolean =>
+	event.rrule !== "none" && scheduleOf(event).next(date, 1).length === 0;
+
 /** The days that a span marks. One that ends at midnight does not touch the new day. */
 export function daysTouched({ allDay, startAt, endAt }: Span, timeZone: string): DayRange {
 	if (allDay) return { from: utcDay(startAt), to: utcDay(endAt) };

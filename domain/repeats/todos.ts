@@ -1,5 +1,6 @@
-import { changedFields, changedNames, pickFields, type Change } from "../edits/changes";
 import { groupBy } from "../collections";
+import { changedFields, changedNames, pickFields, type Change } from "../edits/changes";
+import { goesOnAsBefore } from "../edits/premises";
 import { newId } from "../ids";
 import type { RecordSource } from "../records/RecordSet";
 import type { FieldsOf, Todo } from "../records/types";
@@ -54,8 +55,11 @@ export function reviseTodo(source: RecordSource, todo: Todo, opened: TodoDraft, 
 
 	const movedOneOff =
 		edited.repeat === "none" && !todoSchedule({ ...todo, repeatUntil }).includes(edited.date);
-	const [date] = movedOneOff ? [edited.date] : todoSchedule(edited).next(shiftDay(repeatUntil, 1), 1);
-	return date ? [ended, { kind: "todo", id: newId(), fields: { ...todo, ...touched, date } }] : [ended];
+	const from = shiftDay(repeatUntil, 1);
+	const [date] = movedOneOff ? [edited.date] : todoSchedule(edited).next(from, 1);
+	if (!date) return [ended];
+	const premise = goesOnAsBefore(source, { kind: "todo", id }, from);
+	return [{ kind: "todo", id: newId(), fields: { ...todo, ...touched, date }, premise }, ended];
 }
 
 export function stopTodoFrom({ id, date }: Todo, day: Day): Change {

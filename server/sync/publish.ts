@@ -39,9 +39,10 @@ async function carriedAlong(draft: Draft, changed: RecordKey[]): Promise<RecordK
 	);
 	if (roots.length === 0) return [];
 
-	const seen = new Set(changed.map(keyText));
 	const reached = roots.concat(await draft.loadDescendants(roots));
-	return reached.filter((key) => !seen.has(keyText(key)) && seen.add(keyText(key)));
+	const unchanged = new Map(reached.map((key) => [keyText(key), key]));
+	for (const key of changed) unchanged.delete(keyText(key));
+	return [...unchanged.values()];
 }
 
 const filedIn = (draft: Draft, key: RecordKey): string | null =>

@@ -12,7 +12,11 @@ function positionOf(cursor: string | undefined, { epoch, head }: FeedHead): numb
 
 function fittingOnePage(entries: FeedEntry[]): FeedEntry[] {
 	let characters = 0;
-	return entries.filter(({ json }) => (characters += json?.length ?? 0) <= LIMITS.pageCharacters);
+	for (const [index, { json }] of entries.entries()) {
+		characters += json?.length ?? 0;
+		if (characters > LIMITS.pageCharacters) return entries.slice(0, index);
+	}
+	return entries;
 }
 
 /** Adds a member that is JSON already, which spares parsing thousands of records only to write them again. */

@@ -1,25 +1,18 @@
 import {
-	applyEdit,
 	canSee,
 	editSchema,
 	FIELD_SCHEMAS,
 	fieldOf,
-	fieldsClosedTo,
 	groupBy,
 	idValue,
-	keyText,
-	Overlay,
-	subjectOf,
 	traitsOf,
-	type AnyRecord,
 	type Edit,
 	type Kind,
 	type RecordKey,
 	type Refusal,
 } from "@dayjar/domain";
-import type { Stamps } from "../store/Store";
+import { applyGroup } from "./applyGroup";
 import type { Draft } from "./Draft";
-import { settleConflicts } from "./stamps";
 
 /** Either why an edit was refused, or which record it went to. */
 export type Verdict = Refusal | RecordKey;
@@ -38,10 +31,10 @@ function linkedKeys({ kind, fields }: Edit): RecordKey[] {
 }
 
 async function loadForRules(draft: Draft, userId: string, edits: Edit[]): Promise<void> {
-	const assumed = edits.flatMap(({ premise }) => (premise ? subjectOf(premise) : []));
+	const assumed = edits.flatMap(({ premise }) => premise ?? []);
 	const keys: RecordKey[] = [...edits, ...edits.flatMap(linkedKeys), ...assumed];
 	await draft.loadLineage(keys);
-	await draft.loadDescendants(assumed.filter((key) => canSee(draft, userId, key)));
+	await draft.loadDescendants(assumed.filter((premise) => canSee(draft, userId, premise)));
 
 	const needsCurrency = edits.some(
 		({ kind, id, fields }) =>
@@ -53,57 +46,6 @@ async function loadForRules(draft: Draft, userId: string, edits: Edit[]): Promis
 	if (edits.some(({ kind }) => kind === "subtask")) await draft.load("subtask", "eventId", idsOf("event"));
 	const goalIds = keys.filter(({ kind }) => kind === "goal").map(({ id }) => id);
 	await draft.load("contribution", "goalId", goalIds);
-}
-
-/** A member who only repeats a field that is the owner's to change must not take its stamp. */
-function withoutClosedEchoes(edit: Edit, userId: string, before: AnyRecord): Edit {
-	const closed = fieldsClosedTo(userId, edit.kind, before);
-	if (closed.length === 0) return edit;
-	const meant = Object.entries(edit.fields).filter(
-		([name, value]) => !closed.includes(name) || value !== fieldOf(before, name),
-	);
-	return { ...edit, fields: Object.fromEntries(meant) };
-}
-
-/** Applies all of a group's edits to the draft, or none of them. */
-function applyGroup(draft: Draft, userId: string, edits: (Edit | undefined)[]): Refusal | undefined {
-	const trial = new Overlay(draft);
-	const stamps = new Map<string, Stamps>();
-
-	for (const sent of edits) {
-		if (!sent) return "invalid";
-		const { kind, id } = sent;
-		const before = trial.get(kind, id);
-
-		// Nothing about an append-only record can change, so there is no conflict to settle.
-		const settled =
-			before && traitsOf(kind).appendOnly
-				? undefined
-				: settleConflicts(
-						before ? withoutClosedEchoes(sent, userId, before) : sent,
-						before && (stamps.get(keyText(sent)) ?? draft.stampsOf(sent)),
-						Math.max(draft.now, before ? Date.parse(before.updatedAt) : 0),
-					);
-
-		const outcome = applyEdit(trial, userId, settled?.edit ?? sent);
-		if (!outcome.ok) return outcome.reason;
-		if (!settled) continue;
-
-		// A device stamps its next edit after `updatedAt`, so that must keep up even when no value changes.
-		const { updatedAt } = settled.edit;
-		trial.set(
-			kind,
-			id,
-			updatedAt > outcome.after.updatedAt ? { ...outcome.after, updatedAt } : outcome.after,
-		);
-		stamps.set(keyText(sent), settled.stamps);
-	}
-
-	for (const key of trial.writtenKeys()) {
-		draft.set(key.kind, key.id, trial.get(key.kind, key.id));
-		draft.stamp(key, stamps.get(keyText(key)) ?? draft.stampsOf(key));
-	}
-	return undefined;
 }
 
 /** Read apart from the rest, so that a malformed edit still takes its group down with it. */

@@ -1,10 +1,10 @@
 import { inspect } from "node:util";
 import {
 	bundleOf,
-	changedNames,
 	isDerivedId,
 	pickFields,
 	toTimestamp,
+	writableNamesIn,
 	type Edit,
 	type Kind,
 } from "@dayjar/domain";
@@ -61,7 +61,7 @@ export function settleConflicts(edit: Edit, stored: Stamps | undefined, latest: 
 	}
 
 	const stamps = stored ?? NO_STAMPS;
-	const winners = changedNames(kind, undefined, fields).filter(
+	const winners = writableNamesIn(kind, fields).filter(
 		(name) => time >= (stamps.fields[stampName(kind, name)] ?? stamps.fields["*"] ?? 0),
 	);
 	return {

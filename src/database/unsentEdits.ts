@@ -23,3 +23,7 @@ export async function deleteUnsentEdits(sql: AccountSql, edits: readonly UnsentE
 		JSON.stringify(edits.map(({ key }) => key)),
 	);
 }
+
+export async function eraseUnsentEdits(sql: AccountSql): Promise<void> {
+	await sql.run("delete from unsent_edits where account = ?1");
+}

@@ -8,12 +8,13 @@ import { useAttempt } from "./useAttempt";
 import { useDiscardQuestion, useQuestion } from "./useQuestion";
 
 /** Resolves to `"stay"` if the user backed out of a question, or there is more to do in the editor. */
-type Conclusion = () => Promise<unknown>;
+// eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- most work returns nothing.
+export type Conclusion = Promise<"stay" | void>;
 
 export interface Editor {
 	save: () => void;
 	/** Runs the work, and closes the editor if it succeeds. */
-	conclude: (work: Conclusion) => void;
+	conclude: (work: () => Conclusion) => void;
 	busy: boolean;
 	failure: string | undefined;
 }
@@ -21,7 +22,7 @@ export interface Editor {
 /** Saving once, keeping the input on failure, and asking before changes are thrown away. */
 export function useEditor<Input extends FieldValues, Output>(
 	form: UseFormReturn<Input, unknown, Output>,
-	onSave: (values: Output) => Promise<unknown>,
+	onSave: (values: Output) => Conclusion,
 	record?: Pick<Change, "kind" | "id">,
 ): Editor {
 	const { t } = useWords();
@@ -38,7 +39,7 @@ export function useEditor<Input extends FieldValues, Output>(
 		else void mayDiscard().then((agreed) => agreed && navigation.dispatch(action));
 	});
 
-	function conclude(work: Conclusion): void {
+	function conclude(work: () => Conclusion): void {
 		if (concluded.current) return;
 		run(async () => {
 			if ((await work()) === "stay") return;
@@ -47,7 +48,7 @@ export function useEditor<Input extends FieldValues, Output>(
 		});
 	}
 
-	async function saveUnlessDeleted(values: Output): Promise<unknown> {
+	async function saveUnlessDeleted(values: Output): Conclusion {
 		if (record && ledger.records.get(record.kind, record.id)?.deleted) {
 			const choices = [{ value: true, label: t("common.restoreAndSave") }];
 			if (!(await ask({ title: t("common.deletedMeanwhile"), choices }))) return "stay";

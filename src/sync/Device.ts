@@ -1,6 +1,7 @@
 import type { SignedIn } from "@dayjar/domain";
 import { createNanoEvents } from "nanoevents";
 import { Database } from "../database/Database";
+import { eraseUnsentEdits } from "../database/unsentEdits";
 import { createAuthApi, type AuthApi } from "../services/api/authApi";
 import { TokenKeeper } from "../services/api/TokenKeeper";
 import { Credentials } from "../services/Credentials";
@@ -43,8 +44,9 @@ export class Device {
 
 	/** Erases the user's data from the device, unsent edits included, and revokes the session. */
 	async signOut(session: Session): Promise<void> {
+		// Not through the ledger, which is closed already if the server was quicker to end the session.
+		await this.database.forAccount(session.user.id)(eraseUnsentEdits);
 		await this.credentials.unrevoked.write(session.keeper.tokens.refreshToken);
-		await session.ledger.commit([], { replacing: Array.from(session.ledger.unsent.values()) });
 		await this.leave(session);
 		void this.revokeSignedOutToken();
 	}

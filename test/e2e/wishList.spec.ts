@@ -130,6 +130,16 @@ test("a late expense shows as over-allocated, and can be taken back", async ({ u
 	await expect(phone.role("radio", "Leftover")).toBeDisabled();
 });
 
+test("an earlier month that a late expense left over-allocated can be taken back too", async ({ user }) => {
+	const goalId = await user.add("goal");
+	await user.add("contribution", { goalId, amount: 1_000, fromLeftoverMonth: "2026-12" });
+	await user.add("moneyRecord", { type: "income", amount: 600, localDate: "2026-12-10" });
+	const phone = await openWishList();
+	await phone.tap("December 2026 leftover ¥400 over-allocated −¥400");
+	await phone.tap("Take back ¥400");
+	await expect(phone.text("All that December 2026 left over has gone to goals.")).toBeVisible();
+});
+
 test("an earlier month's money is offered beside the deficit since", async ({ user }) => {
 	await user.add("goal");
 	await user.add("moneyRecord", {

@@ -1,7 +1,8 @@
 import {
-	dissolveCategory,
 	deleteGoal,
+	deleteOccurrences,
 	deposit,
+	dissolveCategory,
 	draftOf,
 	eventTimesOf,
 	hourOn,
@@ -11,10 +12,11 @@ import {
 	reorderList,
 	restoreOccurrence,
 	reviseEvent,
+	reviseTodo,
+	saveMoneyRecord,
 	scheduleOf,
 	setLimit,
 	shiftDay,
-	skipOccurrence,
 	standingEntries,
 	subtaskTick,
 	takeOut,
@@ -57,6 +59,12 @@ export function randomEdit(records, userId, dice, now) {
 		).changes;
 	}
 
+	function reschedule() {
+		const todo = some("todo");
+		const opened = { ...todo, date: day };
+		return reviseTodo(records, todo, opened, { ...opened, repeat: dice.pick(["daily", "weekly"]) });
+	}
+
 	function toggleDeleted() {
 		const kind = dice.pick(["event", "subtask", "todo", "moneyRecord", "budgetCategory"]);
 		const { id, deleted } = oneOf(records.all(kind));
@@ -77,13 +85,14 @@ export function randomEdit(records, userId, dice, now) {
 		() => update("event", { title: text() }),
 		() => update("event", { notes: text() }),
 		() => update("event", eventTimesOf(hourOn(DAY, "Asia/Tokyo", dice.int(23)))),
-		() => update("moneyRecord", { amount: 1 + dice.int(9_999) }),
+		() => saveMoneyRecord(records, userId, some("moneyRecord").id, { amount: 1 + dice.int(9_999) }),
 		() => update(dice.pick(["event", "todo"]), { categoryId: some("category").id }),
 		() => update("moneyRecord", { categoryId: anyCategory() }),
 		() => update("goal", { sharedCategoryId: anyCategory() }),
 		toggleDeleted,
 		() => revise(dice.pick(["one", "following", "all"])),
-		() => skipOccurrence(records, some("event").id, day),
+		() => deleteOccurrences(records, some("event"), day, dice.pick(["one", "following"])),
+		reschedule,
 		() => restoreOccurrence(records, some("event").id, day),
 		() => subtaskTick(records, some("subtask").id, true, tick),
 		() => todoTick(records, some("todo").id, tick),

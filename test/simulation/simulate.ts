@@ -1,4 +1,12 @@
-import { DAY_MS, EditRefused, HOUR_MS, MINUTE_MS } from "@dayjar/domain";
+import {
+	DAY_MS,
+	EditRefused,
+	HOUR_MS,
+	MINUTE_MS,
+	refilableEdit,
+	refileChanges,
+	refusedItems,
+} from "@dayjar/domain";
 import { ApiFailure } from "../../src/services/api/ApiFailure";
 import { diceFrom } from "../support/dice";
 import { syncInTurn, unreachable } from "../support/TestDevice";
@@ -26,10 +34,22 @@ export async function simulate(seed: number, store) {
 		await guest.session.api.join((await device.session.api.createInvite(categoryId)).code);
 	}
 
-	async function commit(actor, plan) {
+	async function commit(actor, plan, options?) {
 		const before = new Set(actor.device.unsent);
-		actor.undo = await actor.device.commit(plan);
+		actor.undo = await actor.device.commit(plan, options);
 		actor.committed.push(...actor.device.unsent.filter((edit) => !before.has(edit)));
+	}
+
+	async function refile(actor) {
+		const { device, userId } = actor;
+		const refused = refusedItems(device.unsent.filter(({ refusal }) => refusal));
+		const item = refused.find((each) => refilableEdit(each, userId));
+		if (!item) return;
+		const categoryId = dice.pick(device.records.all("category"))?.id ?? null;
+		await commit(actor, (records) => refileChanges(records, userId, item, categoryId), { replacing: item });
+		actor.committed = actor.committed.filter(
+			(edit) => !item.some(({ key, id }) => key === edit.key && id === edit.id),
+		);
 	}
 
 	const weighted = (weight, act) => Array(weight).fill(act);
@@ -38,6 +58,7 @@ export async function simulate(seed: number, store) {
 			commit(actor, (records) => randomEdit(records, actor.userId, dice, actor.device.session.now())),
 		),
 		weighted(2, (actor) => commit(actor, actor.undo)),
+		weighted(2, refile),
 		weighted(12, ({ device }) => device.sync()),
 		weighted(2, (actor) => invite(actor, dice.pick(actor.device.records.all("category"))?.id)),
 		weighted(1, ({ device }) => {

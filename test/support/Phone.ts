@@ -88,10 +88,9 @@ export class Phone {
 
 	async signIn({ email, password }) {
 		await this.fill({ [this.t("account.email")]: email, [this.t("account.password")]: password });
-		const synced = this.page.waitForResponse(/\/sync/);
 		await this.tap(this.t("account.signIn"));
-		await synced;
 		await expect(this.role("tab", this.t("tabs.Calendar"))).toBeVisible();
+		await expect(this.text(this.t("sync.downloading", { percent: 0 }))).toBeHidden();
 	}
 
 	async drag(from: Locator, by: { x?: number; y?: number }) {

@@ -77,6 +77,21 @@ test("signing out offline clears the device, and the token is revoked at the nex
 	expect(await reasonOf(device.app.auth.refresh(refreshToken))).toBe("sessionEnded");
 });
 
+test("a sign-out that the disk refuses leaves the session working", async () => {
+	device.writesLeft = 0;
+	await expect(device.app.signOut(device.session)).rejects.toThrow();
+	await (await device.restart()).sync();
+	expect(await user.find("category", categoryId)).toMatchObject({ name: "Waiting" });
+});
+
+test("a deleted account leaves nothing on the device, even if the server ends its session first", async () => {
+	const { session } = device;
+	await session.api.deleteAccount();
+	await expect(device.sync()).rejects.toThrow("sessionEnded");
+	await device.app.signOut(session);
+	expect(device.db.all("select json from records union all select json from unsent_edits")).toEqual([]);
+});
+
 describe("retries", () => {
 	function secondsOfAttempts(failure) {
 		vi.useFakeTimers();

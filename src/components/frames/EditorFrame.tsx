@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Editor } from "../../hooks/useEditor";
+import type { Conclusion, Editor } from "../../hooks/useEditor";
 import { useWords } from "../../i18n";
 import { layout, SPACE } from "../../theme";
 import Button from "../Button";
@@ -14,7 +14,7 @@ import TitleBar from "./TitleBar";
 interface Props extends PropsWithChildren {
 	title: string;
 	editor: Editor;
-	onDelete?: () => Promise<unknown>;
+	onDelete?: () => Conclusion;
 }
 
 export default function EditorFrame({ title, editor, onDelete, children }: Props): ReactElement {

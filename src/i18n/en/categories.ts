@@ -21,7 +21,7 @@ export default {
 	},
 	holdsItems: { one: "It holds 1 event or to-do.", other: "It holds %{count} events and to-dos." },
 	moneyStays: "Money records and goals are kept, and only leave the category.",
-	membersLoseIt: "It disappears for its members too.",
+	membersLoseIt: "It disappears for its members too, and their money records and goals become private.",
 	delete: "Delete category",
 	deleteWithItems: "Delete its events and to-dos too",
 } as const;

@@ -16,6 +16,7 @@ export default {
 	fromSavings: "From goals",
 	earlierMonths: "Earlier months",
 	unallocated: "%{amount} not yet allocated",
+	tooMuchAllocated: "%{amount} over-allocated",
 	deficitSince: "The months since are %{amount} short",
 	noLeftover: "Nothing is left over in %{month}. Record your income, and what you do not spend shows here.",
 	allAllocated: "All that %{month} left over has gone to goals.",

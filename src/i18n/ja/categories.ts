@@ -24,7 +24,7 @@ export default {
 	},
 	holdsItems: "予定とToDoが%{count}件あります。",
 	moneyStays: "収支と目標は削除されず、カテゴリから外れるだけです。",
-	membersLoseIt: "メンバーの画面からも消えます。",
+	membersLoseIt: "メンバーの画面からも消え、メンバーの収支と目標は非公開になります。",
 	delete: "カテゴリを削除",
 	deleteWithItems: "予定とToDoも削除する",
 } satisfies Translation<typeof en>;

@@ -19,6 +19,7 @@ export default {
 	fromSavings: "目標から",
 	earlierMonths: "これまでの月",
 	unallocated: "未配分 %{amount}",
+	tooMuchAllocated: "配分しすぎ %{amount}",
 	deficitSince: "その後の月は%{amount}の赤字です",
 	noLeftover: "%{month}の余りはありません。収入を記録すると、使わなかった分がここに表示されます。",
 	allAllocated: "%{month}の余りはすべて配分済みです。",

@@ -22,6 +22,7 @@ export default {
 	refileTitle: "移し先",
 	keepPrivate: "カテゴリなし（自分のみ）",
 	needsCategory: "先にカテゴリを作成してください。",
+	openDay: "その日を開く",
 	discardTitle: "この変更を破棄しますか？",
 	discardForGood: "完全に破棄",
 	kinds: {

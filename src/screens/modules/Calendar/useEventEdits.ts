@@ -16,15 +16,16 @@ import {
 	type Scope,
 } from "@dayjar/domain";
 import { useCommit } from "../../../hooks/useCommit";
+import type { Conclusion } from "../../../hooks/useEditor";
 import { useConfirmation, useQuestion } from "../../../hooks/useQuestion";
 import { useWords } from "../../../i18n";
 import { useSession } from "../../../store/hooks";
 import { describeRule } from "./describeRule";
 
 interface EventEdits {
-	create: (draft: EventDraft) => Promise<unknown>;
-	revise: (opened: EventDraft, edited: EventDraft) => Promise<unknown>;
-	remove: () => Promise<unknown>;
+	create: (draft: EventDraft) => Conclusion;
+	revise: (opened: EventDraft, edited: EventDraft) => Conclusion;
+	remove: () => Conclusion;
 }
 
 /** Saves or deletes one occurrence, asking how much of the series is meant. */

@@ -1,12 +1,13 @@
 import { countFiled, dissolveCategory, type Category } from "@dayjar/domain";
 import { useCommit } from "../../../hooks/useCommit";
+import type { Conclusion } from "../../../hooks/useEditor";
 import { useQuestion, type Choice } from "../../../hooks/useQuestion";
 import { useWords } from "../../../i18n";
 import { useAppState, useSession } from "../../../store/hooks";
 import { selectCategories } from "../../../store/selectors";
 
 /** Deletes a category, first asking what becomes of its items. */
-export function useCategoryRemoval(): (category: Category) => Promise<unknown> {
+export function useCategoryRemoval(): (category: Category) => Conclusion {
 	const { t } = useWords();
 	const { ledger, user } = useSession();
 	const { commit } = useCommit();

@@ -1,5 +1,13 @@
-import { balanceOf, deleteGoal, holdsOthersMoney, type Destination, type Goal } from "@dayjar/domain";
+import {
+	archiveGoal,
+	balanceOf,
+	deleteGoal,
+	holdsOthersMoney,
+	type Destination,
+	type Goal,
+} from "@dayjar/domain";
 import { useCommit } from "../../../hooks/useCommit";
+import type { Conclusion } from "../../../hooks/useEditor";
 import { useQuestion } from "../../../hooks/useQuestion";
 import { useWords } from "../../../i18n";
 import { useAppState, useSession } from "../../../store/hooks";
@@ -7,7 +15,7 @@ import { selectToday } from "../../../store/selectors";
 import { useDestinations } from "./useDestinations";
 
 /** Deletes a goal, first asking where its money goes. One that holds others' money can only be archived. */
-export function useGoalRemoval(): (goal: Goal) => Promise<unknown> {
+export function useGoalRemoval(): (goal: Goal) => Conclusion {
 	const { t, money } = useWords();
 	const { ledger, user } = useSession();
 	const { commit } = useCommit();
@@ -15,17 +23,13 @@ export function useGoalRemoval(): (goal: Goal) => Promise<unknown> {
 	const today = useAppState(selectToday);
 	const destinationsFrom = useDestinations();
 
-	async function offerArchive({ id, name }: Goal): Promise<unknown> {
+	async function offerArchive({ id, name }: Goal): Conclusion {
 		const agreed = await ask({
 			title: t("goals.cannotDelete"),
 			message: t("errors.refusal.holdsOthersMoney"),
 			choices: [{ value: true, label: t("goals.archive") }],
 		});
-		return agreed
-			? commit([{ kind: "goal", id, fields: { status: "archived" } }], {
-					announce: t("goals.archived", { name }),
-				})
-			: "stay";
+		return agreed ? commit([archiveGoal(id)], { announce: t("goals.archived", { name }) }) : "stay";
 	}
 
 	return async (goal) => {

@@ -10,7 +10,7 @@ import OptionalDayField from "../../../../components/forms/OptionalDayField";
 import TextField from "../../../../components/forms/TextField";
 import EditorFrame from "../../../../components/frames/EditorFrame";
 import { useCommit } from "../../../../hooks/useCommit";
-import { useEditor } from "../../../../hooks/useEditor";
+import { useEditor, type Conclusion } from "../../../../hooks/useEditor";
 import { useOpenedRecord } from "../../../../hooks/useOpenedRecord";
 import { useQuestion } from "../../../../hooks/useQuestion";
 import { useWords } from "../../../../i18n";
@@ -57,7 +57,7 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 		{ kind: "todo", id },
 	);
 
-	async function remove(existing: Todo): Promise<unknown> {
+	async function remove(existing: Todo): Conclusion {
 		const choices = [
 			{
 				value: day,

@@ -2,7 +2,7 @@ import {
 	changedFields,
 	deleteMoneyRecord,
 	FIELD_SCHEMAS,
-	followPurchase,
+	saveMoneyRecord,
 	shiftDay,
 	type MoneyRecord,
 } from "@dayjar/domain";
@@ -65,11 +65,8 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 	const editor = useEditor(
 		form,
 		async (fields) => {
-			const savingsMove = opened?.fromSavings && opened.localDate !== fields.localDate;
-			await commit((records) => [
-				{ kind: "moneyRecord", id, fields: changedFields("moneyRecord", opened, { ...fields, currency }) },
-				...(savingsMove ? followPurchase(records, purse.userId, id, fields.localDate) : []),
-			]);
+			const changed = changedFields("moneyRecord", opened, { ...fields, currency });
+			await commit((records) => saveMoneyRecord(records, purse.userId, id, changed));
 			if (fields.categoryId !== opened?.categoryId) layers.show(fields.categoryId);
 		},
 		{ kind: "moneyRecord", id },
@@ -91,7 +88,7 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 			editor={editor}
 			onDelete={opened && !othersRecord ? remove : undefined}
 		>
-			{othersRecord ? (
+			{othersRecord && (
 				<Callout
 					icon="people"
 					text={t("money.othersRecord", {
@@ -99,7 +96,8 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 						budget: othersRecord.budgetName ?? "",
 					})}
 				/>
-			) : (
+			)}
+			{!othersRecord && !opened?.fromSavings && (
 				<ChipChoice
 					label={t("money.type")}
 					options={TYPES.map((value) => ({ value, label: t(`money.${value}`), stretch: true }))}

@@ -14,7 +14,7 @@ import EmojiField from "../../../../components/forms/EmojiField";
 import TextField from "../../../../components/forms/TextField";
 import EditorFrame from "../../../../components/frames/EditorFrame";
 import { useCommit } from "../../../../hooks/useCommit";
-import { useEditor } from "../../../../hooks/useEditor";
+import { useEditor, type Conclusion } from "../../../../hooks/useEditor";
 import { useOpenedRecord } from "../../../../hooks/useOpenedRecord";
 import { useQuestion } from "../../../../hooks/useQuestion";
 import { useWords } from "../../../../i18n";
@@ -50,7 +50,7 @@ export default function SpendingCategoryEditorScreen({
 		{ kind: "budgetCategory", id },
 	);
 
-	async function remove({ name }: BudgetCategory): Promise<unknown> {
+	async function remove({ name }: BudgetCategory): Conclusion {
 		const count = recordIdsInBudget(ledger.records, id).length;
 		const choices = others.map((other) => ({
 			value: other.id,

@@ -1,4 +1,5 @@
-import { refilableEdit, refileChanges, retryChanges, type RefusedItem } from "@dayjar/domain";
+import { isOutdated, refilableEdit, refileChanges, retryChanges, type RefusedItem } from "@dayjar/domain";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Button from "../../../../components/Button";
@@ -15,6 +16,7 @@ import { selectCategories, selectTimeZone } from "../../../../store/selectors";
 import { layout } from "../../../../theme";
 
 export default function RefusedCard({ item }: { item: RefusedItem }): ReactElement {
+	const navigation = useNavigation();
 	const { t, dates, money } = useWords();
 	const { ledger, user } = useSession();
 	const { commit } = useCommit();
@@ -52,6 +54,19 @@ export default function RefusedCard({ item }: { item: RefusedItem }): ReactEleme
 			await commit([], { replacing: item });
 	}
 
+	function findRemedy(): { label: string; onPress: () => void } | undefined {
+		if (refilable) return { label: t("sync.refile"), onPress: () => run(refile) };
+		if (!isOutdated(item))
+			return {
+				label: t("common.tryAgain"),
+				onPress: () => run(() => commit(retryChanges(item), { replacing: item })),
+			};
+		return day
+			? { label: t("sync.openDay"), onPress: () => navigation.navigate("DayDetail", { day }) }
+			: undefined;
+	}
+	const remedy = findRemedy();
+
 	return (
 		<Card>
 			<View>
@@ -66,15 +81,7 @@ export default function RefusedCard({ item }: { item: RefusedItem }): ReactEleme
 			<Callout hue={failure ? "red" : "amber"} text={failure ?? t(`errors.refusal.${refusal}`)} />
 			<View style={layout.row}>
 				<Button look="danger" label={t("common.discard")} style={layout.fill} onPress={() => run(discard)} />
-				{refilable ? (
-					<Button label={t("sync.refile")} style={layout.fill} onPress={() => run(refile)} />
-				) : (
-					<Button
-						label={t("common.tryAgain")}
-						style={layout.fill}
-						onPress={() => run(() => commit(retryChanges(item), { replacing: item }))}
-					/>
-				)}
+				{remedy && <Button {...remedy} style={layout.fill} />}
 			</View>
 		</Card>
 	);

@@ -1,4 +1,4 @@
-import { sumBy } from "@dayjar/domain";
+import { sumBy, type EarlierLeftover } from "@dayjar/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import Icon from "../../../../components/Icon";
@@ -17,30 +17,42 @@ export default function EarlierMonths(): ReactElement | null {
 	const several = months.length > 1;
 	if (months.length === 0) return null;
 
+	const ifAny = (
+		key: "unallocated" | "tooMuchAllocated" | "deficitSince",
+		amount: number,
+	): string | undefined => (amount > 0 ? t(`goals.${key}`, { amount: money.full(amount) }) : undefined);
+	const detailOf = ({ overAllocated, deficitSince }: EarlierLeftover): string | undefined =>
+		ifAny("tooMuchAllocated", overAllocated) ?? ifAny("deficitSince", deficitSince);
+	const unallocated = sumBy(months, ({ leftover }) => Math.max(0, leftover));
+	const overAllocated = sumBy(months, (month) => month.overAllocated);
+	const summary = [ifAny("unallocated", unallocated), ifAny("tooMuchAllocated", overAllocated)];
+
 	return (
 		<RowGroup>
 			{several && (
 				<Row
 					icon="albums-outline"
 					title={t("goals.earlierMonths")}
-					detail={t("goals.unallocated", { amount: money.full(sumBy(months, ({ leftover }) => leftover)) })}
+					detail={summary.filter(Boolean).join(" · ")}
 					trailing={<Icon name={unfolded ? "chevron-up" : "chevron-down"} size={16} />}
 					aria-expanded={unfolded}
 					onPress={() => setUnfolded(!unfolded)}
 				/>
 			)}
 			{(unfolded || !several) &&
-				months.map(({ month, leftover, deficitSince }) => (
+				months.map((earlier) => (
 					<Row
-						key={month}
-						icon="time-outline"
-						title={t("goals.leftoverOf", { month: dates.month(month) })}
-						detail={
-							deficitSince > 0 ? t("goals.deficitSince", { amount: money.full(deficitSince) }) : undefined
+						key={earlier.month}
+						icon={earlier.overAllocated > 0 ? "alert-circle-outline" : "time-outline"}
+						title={t("goals.leftoverOf", { month: dates.month(earlier.month) })}
+						detail={detailOf(earlier)}
+						trailing={
+							<Label strong tone={earlier.leftover < 0 ? "red" : "text"}>
+								{money.full(earlier.leftover)}
+							</Label>
 						}
-						trailing={<Label strong>{money.full(leftover)}</Label>}
 						leadsOn
-						onPress={() => navigation.navigate("Allocate", { month })}
+						onPress={() => navigation.navigate("Allocate", { month: earlier.month })}
 					/>
 				))}
 		</RowGroup>

@@ -1,4 +1,4 @@
-import { reopenGoal, type GoalProgress } from "@dayjar/domain";
+import { archiveGoal, reopenGoal, type GoalProgress } from "@dayjar/domain";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import Button from "../../../../components/Button";
@@ -30,7 +30,7 @@ export default function GoalActions({ progress }: { progress: GoalProgress }): R
 	} as const;
 	const [main, second] = status === "reached" ? [buy, add] : [add, buy];
 	const archive = (): void =>
-		commitOrToast([{ kind: "goal", id: goalId, fields: { status: "archived" } }], {
+		commitOrToast([archiveGoal(goalId)], {
 			announce: t("goals.archived", { name }),
 		});
 	const open = status !== "archived";
