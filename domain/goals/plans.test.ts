@@ -103,6 +103,25 @@ test("deleting a purchase's expense returns the savings, and Undo spends them ag
 	expect(records.get("goal", laptop.id).boughtOn).toBeNull();
 });
 
+test("a purchase from one goal does not hide an over-allocation to another", () => {
+	give({ [laptop.id]: 3_000 });
+	book.add("moneyRecord", { amount: 500 });
+	book.commit(deposit(transfer(trip, 9_000)));
+	book.commit(
+		recordPurchase(records, purse.userId, trip, {
+			amount: 9_000,
+			budgetCategoryId: book.budgetId,
+			localDate: DAY,
+		}),
+	);
+	expect(leftover()).toMatchObject({
+		allocated: 3_000,
+		fromGoals: 9_000,
+		leftover: -500,
+		overAllocated: 500,
+	});
+});
+
 describe("correcting a purchase of 2,500 from savings of 3,000", () => {
 	function correct(fields) {
 		give({ [laptop.id]: 3_000 });

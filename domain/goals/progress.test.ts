@@ -30,6 +30,13 @@ test("paying this month's part shows it as done, and asks for no more", () => {
 	});
 });
 
+test("a deposit dated in a later month is not this month's part", () => {
+	expect(progress(BY_MARCH, [paid(2_000, "2027-03-15")]).pace).toMatchObject({
+		perMonth: 1_000,
+		dueNow: 1_000,
+	});
+});
+
 test("a missed month is behind, and a passed deadline is overdue", () => {
 	expect(progress(BY_MARCH, [], "2027-02-01").pace).toEqual({
 		standing: "behind",

@@ -103,7 +103,9 @@ export function progressOf(
 	if (progress.status !== "active") return progress;
 
 	const month = monthOf(today);
+	// An entry dated in a later month counts as saved, but says nothing of this month's pace.
+	const soFar = contributions.filter(({ localDate }) => monthOf(localDate) <= month);
 	return goal.deadline
-		? { ...progress, pace: paceToward(goal.deadline, progress, contributions, today) }
-		: { ...progress, likelyMonth: forecast(progress, contributions, month) };
+		? { ...progress, pace: paceToward(goal.deadline, progress, soFar, today) }
+		: { ...progress, likelyMonth: forecast(progress, soFar, month) };
 }

@@ -1,4 +1,5 @@
-import { sumBy } from "../collections";
+import { groupBy, sumBy } from "../collections";
+import { savedIn } from "../goals/balances";
 import type { Contribution, MoneyRecord } from "../records/types";
 import type { Month } from "../time/days";
 
@@ -17,6 +18,8 @@ export interface Totals {
 export interface Leftover extends Totals {
 	month: Month;
 	allocated: number;
+	/** What goals gave to the month, as for a purchase. It is netted goal by goal, so it hides no allocation. */
+	fromGoals: number;
 	/** Negative when the month is overspent or over-allocated. */
 	leftover: number;
 	/** The part of a shortfall that went to goals, and so can be taken back. */
@@ -40,16 +43,21 @@ export function leftoverOf(
 	contributions: readonly Contribution[],
 	purse: Purse,
 ): Leftover {
-	const allocated = sumBy(contributions, ({ userId, currency, fromLeftoverMonth, amount }) =>
-		userId === purse.userId && currency === purse.currency && fromLeftoverMonth === month ? amount : 0,
+	const flagged = contributions.filter(
+		({ userId, currency, fromLeftoverMonth }) =>
+			userId === purse.userId && currency === purse.currency && fromLeftoverMonth === month,
 	);
-	const leftover = net - allocated;
+	const perGoal = Array.from(groupBy(flagged, ({ goalId }) => goalId).values(), savedIn);
+	const allocated = sumBy(perGoal, (amount) => Math.max(0, amount));
+	const fromGoals = sumBy(perGoal, (amount) => Math.max(0, -amount));
+	const leftover = net - allocated + fromGoals;
 	return {
 		month,
 		income,
 		expense,
 		net,
 		allocated,
+		fromGoals,
 		leftover,
 		overAllocated: Math.max(0, Math.min(allocated, -leftover)),
 	};

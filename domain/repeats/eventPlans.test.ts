@@ -67,6 +67,22 @@ const withRule =
 	(changes) =>
 	({ rule }) => ({ rule: { ...rule, ...changes } });
 
+test.each([
+	["all", [18, 18, 18]],
+	["following", [9, 18, 18]],
+])("a new hour for %s, saved from a moved occurrence, leaves it on its day", (scope, hours) => {
+	const series = withSeries("2027-01-07", { rrule: "weekly", repeatCount: 3 });
+	series.save("2027-01-14", "one", startingAt({ day: "2027-02-02" }));
+	series.save("2027-01-14", scope, startingAt({ minutes: 18 * 60 }));
+	expect([series.days(), series.hours()]).toEqual([["01-07", "01-21", "02-02"], hours]);
+});
+
+test("a new frequency with a new count counts from the split", () => {
+	const series = withSeries("2027-01-07", { rrule: "weekly" });
+	series.save("2027-01-21", "following", withRule({ rrule: "daily", repeatCount: 3 }));
+	expect(series.days()).toEqual(["01-07", "01-14", "01-21", "01-22", "01-23"]);
+});
+
 describe("saving all", () => {
 	test("from a clamped occurrence keeps the first date and the 31st", () => {
 		const series = withSeries("2027-01-31", { rrule: "monthly" });

@@ -5,7 +5,7 @@ import type { EventException } from "../records/types";
 import type { Day } from "../time/days";
 import { eventTimesOf, exceptionOn, liveExceptionsOf } from "./drafts";
 import { plannedSpan } from "./occurrences";
-import { touchedIn, type Revision } from "./revision";
+import { anchorOf, touchedIn, type Revision } from "./revision";
 
 type Overrides = Pick<EventException, "title" | "notes" | "allDay" | "startAt" | "endAt">;
 
@@ -51,10 +51,16 @@ export const restoreOccurrence = (source: RecordSource, eventId: string, date: D
 		.filter(({ occurrenceDate }) => occurrenceDate === date)
 		.map(removeException);
 
-/** What the user has just given the series, the edited occurrence takes too, in place of its own. */
+/** What the user has just given the series, the edited occurrence takes too. One that was moved keeps its day. */
 export function overridesGivenUp(revision: Revision): Partial<Overrides> {
 	const { title, notes, times } = touchedIn(revision);
-	return { ...(title && { title: null }), ...(notes && { notes: null }), ...(times && PLANNED_TIMES) };
+	const { allDay, startAt, endAt } = eventTimesOf(revision.edited.times);
+	const moved = revision.edited.times.start.day !== anchorOf(revision);
+	return {
+		...(title && { title: null }),
+		...(notes && { notes: null }),
+		...(times && (moved ? { allDay, startAt, endAt } : PLANNED_TIMES)),
+	};
 }
 
 /** Records how one occurrence differs from its series. One that no longer differs loses its exception. */

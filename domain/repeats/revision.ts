@@ -99,7 +99,9 @@ export function revisedSeries(revision: Revision): FieldsOf<"event"> {
 /** The series from the edited occurrence on, revised. Its count is what is left, which may be nothing. */
 export function revisedTail(revision: Revision): FieldsOf<"event"> {
 	const tail = revisedFrom(revision, anchorOf(revision));
-	const passed = scheduleOf(revision.event).countBefore(revision.occurrenceDate);
+	const { event, occurrenceDate } = revision;
+	const startsAfresh = tail.rrule !== event.rrule && tail.repeatCount !== event.repeatCount;
+	const passed = startsAfresh ? 0 : scheduleOf(event).countBefore(occurrenceDate);
 	return { ...tail, repeatCount: tail.repeatCount && Math.max(tail.repeatCount - passed, 0) };
 }
 

@@ -35,7 +35,14 @@ function carryTick(source: RecordSource, todo: Todo, date: Day): Change[] {
 	return [todoTick(source, todo.id, { date, done, now: before ? Date.parse(before.completedAt) : 0 })];
 }
 
-/** A new schedule starts a new to-do, after the last day ticked, so the old one's history stays as it was. */
+/** The first day that a new schedule governs. It comes after the last day ticked. */
+export function rescheduledFrom(source: RecordSource, todo: Todo, opened: Day, chosen: Day): Day {
+	const wanted = opened < chosen ? opened : chosen;
+	const ticked = lastTickedDay(source, todo);
+	return ticked && ticked >= wanted ? shiftDay(ticked, 1) : wanted;
+}
+
+/** A new schedule starts a new to-do, so the old one's history stays as it was. */
 export function reviseTodo(source: RecordSource, todo: Todo, opened: TodoDraft, edited: TodoDraft): Change[] {
 	const { id } = todo;
 	const touched: Partial<TodoDraft> = pickFields(edited, changedNames("todo", opened, edited));
@@ -44,9 +51,8 @@ export function reviseTodo(source: RecordSource, todo: Todo, opened: TodoDraft, 
 		return touched.date ? [...inPlace, ...carryTick(source, todo, touched.date)] : inPlace;
 	if (!(touched.date ?? touched.repeat)) return inPlace;
 
-	const ticked = lastTickedDay(source, todo) ?? "";
-	const dayBefore = shiftDay(opened.date < edited.date ? opened.date : edited.date, -1);
-	const repeatUntil = ticked > dayBefore ? ticked : dayBefore;
+	const from = rescheduledFrom(source, todo, opened.date, edited.date);
+	const repeatUntil = shiftDay(from, -1);
 	if (repeatUntil < todo.date) return inPlace;
 
 	const { title, note, categoryId } = edited;
@@ -55,7 +61,6 @@ export function reviseTodo(source: RecordSource, todo: Todo, opened: TodoDraft, 
 
 	const movedOneOff =
 		edited.repeat === "none" && !todoSchedule({ ...todo, repeatUntil }).includes(edited.date);
-	const from = shiftDay(repeatUntil, 1);
 	const [date] = movedOneOff ? [edited.date] : todoSchedule(edited).next(from, 1);
 	if (!date) return [ended];
 	const premise = goesOnAsBefore(source, { kind: "todo", id }, from);

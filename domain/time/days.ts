@@ -1,5 +1,4 @@
-import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { getOrCreate } from "../collections";
 
 /** A calendar day, `YYYY-MM-DD`. It has no time zone. */
@@ -55,10 +54,10 @@ export interface MonthSpan {
 
 const monthSpans = new Map<number, MonthSpan>();
 
-function measureMonth(number: number): MonthSpan {
-	const start = new UTCDateMini(1970, number, 1);
-	return { first: start.getTime() / DAY_MS, length: getDaysInMonth(start) };
-}
+const measureMonth = (number: number): MonthSpan => ({
+	first: Date.UTC(1970, number) / DAY_MS,
+	length: differenceInCalendarDays(new Date(1970, number + 1), new Date(1970, number)),
+});
 
 export const monthSpan = (number: number): MonthSpan => getOrCreate(monthSpans, number, measureMonth);
 

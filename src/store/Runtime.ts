@@ -27,6 +27,7 @@ export class Runtime {
 	session: ActiveSession | undefined;
 	private whileRunning: Unsubscribe[] = [];
 	private whileSignedIn: Unsubscribe[] = [];
+	private deletingAccount = false;
 
 	private constructor(
 		readonly services: Services,
@@ -46,7 +47,10 @@ export class Runtime {
 		runtime.whileRunning = [
 			runtime.keepStored(preferences, (state) => state.devicePreferences),
 			runtime.followClock(),
-			runtime.device.events.on("expired", () => void runtime.leave(runtime.session?.user)),
+			runtime.device.events.on(
+				"expired",
+				() => void runtime.leave(runtime.deletingAccount ? null : runtime.session?.user),
+			),
 			services.onNetworkChange(() => runtime.session?.wake()),
 			() => foreground.remove(),
 		];
@@ -63,6 +67,17 @@ export class Runtime {
 		await this.device.signOut(session);
 		await this.leave();
 		await storedUserPreferences(this.services.storage, session.user.id).remove();
+	}
+
+	/** The socket may hear that the session has ended before the reply comes, and that is no expiry. */
+	async deleteAccount(session: ActiveSession): Promise<void> {
+		this.deletingAccount = true;
+		try {
+			await session.api.deleteAccount();
+			await this.signOut(session);
+		} finally {
+			this.deletingAccount = false;
+		}
 	}
 
 	async stop(): Promise<void> {

@@ -23,27 +23,29 @@ test.beforeEach(async ({ user }) => {
 	addSeries = (fields, kind = "event") => user.add(kind, { categoryId, ...fields });
 });
 
-test("Check 6: a monthly event on the 31st falls on the last day of February", async ({
-	openPhone,
-	user,
-}) => {
-	const phone = await openPhone(user);
-	await phone.add("Event");
-	await phone.fill({ Title: "Rent", "Start date": "2027-01-31" });
-	await phone.choose("Monthly");
-	await expect(phone.text("Every month on the 31st")).toBeVisible();
-	await expect(phone.role("listitem")).toHaveText([
-		"Sun, Jan 31",
-		"Sun, Feb 28, the month’s last day",
-		"Wed, Mar 31",
-		"Fri, Apr 30, the month’s last day",
-		"Mon, May 31",
-	]);
-	await phone.save();
+for (const timezoneId of ["Asia/Tokyo", "America/Los_Angeles"]) {
+	test(`Check 6: a monthly event on the 31st falls on the last day of February in ${timezoneId}`, async ({
+		openPhone,
+		user,
+	}) => {
+		const phone = await openPhone(user, { timezoneId });
+		await phone.add("Event");
+		await phone.fill({ Title: "Rent", "Start date": "2027-01-31" });
+		await phone.choose("Monthly");
+		await expect(phone.text("Every month on the 31st")).toBeVisible();
+		await expect(phone.role("listitem")).toHaveText([
+			"Sun, Jan 31",
+			"Sun, Feb 28, the month’s last day",
+			"Wed, Mar 31",
+			"Fri, Apr 30, the month’s last day",
+			"Mon, May 31",
+		]);
+		await phone.save();
 
-	await phone.tap("Next month");
-	await expect.poll(() => dottedDays(phone)).toEqual(["01-31", "02-28"]);
-});
+		await phone.tap("Next month");
+		await expect.poll(() => dottedDays(phone)).toEqual(["01-31", "02-28"]);
+	});
+}
 
 test("Check 7: deleting one occurrence of a daily event removes only that date", async ({
 	openPhone,
@@ -152,7 +154,7 @@ test("a series on the 30th that is split on 28 February still falls on 30 March"
 	await phone.tap("Next month");
 	await openOccurrence(phone, "2027-03-30", "Seminar");
 	await phone.tap("Delete");
-	await phone.answer("This and following events");
+	await phone.answer("This and following events Stop from Tue, Mar 30");
 	await expect
 		.poll(() => user.all("event"))
 		.toMatchObject([

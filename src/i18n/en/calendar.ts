@@ -38,7 +38,7 @@ export default {
 		date: "End date",
 		time: "End time",
 	},
-	zoneHint: "This series keeps the time of %{zone}.",
+	zoneHint: "This series keeps the time of %{zone}. Here it starts %{date} at %{time}.",
 	subtasks: "Subtasks",
 	addSubtask: "Add a subtask",
 	subtaskNumber: "Subtask %{number}",

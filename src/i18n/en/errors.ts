@@ -38,7 +38,7 @@ export default {
 		changedMeanwhile: "It was changed elsewhere meanwhile. Look at it again, and make your change anew.",
 		tooManySubtasks: "An event holds at most 100 subtasks.",
 		wrongCurrency: "The goal is in another currency.",
-		overdrawn: "That would take more out of the goal than you have in it.",
+		overdrawn: "Some of that money has since been spent, moved or taken out of its goal.",
 		holdsOthersMoney: "It holds other people’s money, so it can only be archived.",
 		pastLeftover: "That is more than the month has left.",
 		tooManyEdits: "That changes too many records at once.",

@@ -74,6 +74,7 @@ export default {
 	remainingLeftover: "Remaining leftover for %{month}: %{amount}",
 	depositOnly: "With nothing left over, this is a plain deposit.",
 	otherCurrency: "This goal is in %{currency}, so it takes plain deposits only.",
+	allInOtherCurrencies: "Your goals are in another currency, so they take plain deposits only.",
 	leavesLeftoverAlone: "No month’s leftover changes.",
 	source: {
 		purchase: "Spent on the purchase",

@@ -73,6 +73,7 @@ export default {
 	movedTo: "Moved to %{date}",
 	restore: "Restore",
 	restoreDate: "Restore %{date}",
+	restored: "Restored %{date}",
 	todoHint: "%{sentence}. Each day has its own tick.",
 	deleteTodoTitle: "Delete repeating to-do",
 	stopFrom: "Stop from %{date}",

@@ -41,7 +41,7 @@ export default {
 		date: "終了日",
 		time: "終了時刻",
 	},
-	zoneHint: "この予定は%{zone}の時刻で繰り返します。",
+	zoneHint: "この予定は%{zone}の時刻で繰り返します。この端末の時刻では%{date} %{time}に始まります。",
 	subtasks: "サブタスク",
 	addSubtask: "サブタスクを追加",
 	subtaskNumber: "サブタスク%{number}",

@@ -41,7 +41,7 @@ export default {
 		changedMeanwhile: "別の端末で先に変更されました。内容を確認して、もう一度変更してください。",
 		tooManySubtasks: "サブタスクは100件までです。",
 		wrongCurrency: "目標の通貨と異なります。",
-		overdrawn: "目標にある自分の残高を超えてしまいます。",
+		overdrawn: "その金額の一部は、すでに購入・移動・出金に使われています。",
 		holdsOthersMoney: "ほかの人のお金が入っているため、アーカイブのみできます。",
 		pastLeftover: "その月の余りを超えています。",
 		tooManyEdits: "一度に変更できる件数を超えています。",

@@ -77,6 +77,7 @@ export default {
 	remainingLeftover: "%{month}の余り：%{amount}",
 	depositOnly: "余りがないため、通常の入金になります。",
 	otherCurrency: "この目標は%{currency}建てのため、通常の入金のみできます。",
+	allInOtherCurrencies: "目標の通貨が異なるため、通常の入金のみできます。",
 	leavesLeftoverAlone: "どの月の余りも変わりません。",
 	source: {
 		purchase: "購入に使用",

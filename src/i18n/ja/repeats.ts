@@ -73,6 +73,7 @@ export default {
 	movedTo: "%{date}へ移動",
 	restore: "復元",
 	restoreDate: "%{date}を復元",
+	restored: "%{date}を復元しました",
 	todoHint: "%{sentence}。チェックは日ごとに記録されます。",
 	deleteTodoTitle: "繰り返しのToDoを削除",
 	stopFrom: "%{date}以降を削除",

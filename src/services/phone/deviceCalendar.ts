@@ -27,8 +27,8 @@ function toDeviceEvent(event: Calendar.ExpoCalendarEvent, timeZone: string): Dev
 	return {
 		sourceCalendarId: event.calendarId,
 		sourceEventId: event.id,
-		// Both platforms give null for an event without a title, whatever the types say.
-		title: event.title || "",
+		// eslint-disable-next-line @typescript-eslint/no-unnecessary-condition -- null on both platforms if untitled.
+		title: event.title ?? "",
 		allDay: event.allDay,
 		startAt: toTimestamp(startAt),
 		endAt: toTimestamp(endAt),

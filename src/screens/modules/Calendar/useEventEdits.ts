@@ -1,12 +1,13 @@
 import {
-	scheduleEvent,
 	deleteOccurrences,
 	deletionScopes,
 	EditRefused,
+	exceptionOn,
 	reviseEvent,
 	revisedSeries,
 	revisedTail,
 	savingScopes,
+	scheduleEvent,
 	seriesStartOf,
 	touchedIn,
 	type CalendarEvent,
@@ -81,11 +82,15 @@ export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits 
 			const choices = deletionScopes(currentEvent(), occurrenceDate).map((value) => ({
 				value,
 				label: t(`repeats.scope.${value}`),
+				// A moved occurrence cuts the series at the date that it was moved from.
+				detail:
+					value === "following" ? t("repeats.stopFrom", { date: dates.day(occurrenceDate) }) : undefined,
 				destructive: true,
 			}));
 			const scope = choices.length > 1 ? await ask({ title: t("repeats.deleteTitle"), choices }) : "all";
 			if (!scope) return "stay";
-			const announce = t("common.deleted", { name: currentEvent().title });
+			const exception = scope === "one" ? exceptionOn(ledger.records, eventId, occurrenceDate) : undefined;
+			const announce = t("common.deleted", { name: exception?.title ?? currentEvent().title });
 			return commit((records) => deleteOccurrences(records, currentEvent(), occurrenceDate, scope), {
 				announce,
 			});

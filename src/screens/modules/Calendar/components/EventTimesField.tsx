@@ -1,4 +1,4 @@
-import { endingAt, movedTo, withAllDay, type LocalTime } from "@dayjar/domain";
+import { endingAt, instantOf, localTimeAt, movedTo, withAllDay, type LocalTime } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Card from "../../../../components/Card";
@@ -16,10 +16,15 @@ export default function EventTimesField({ control }: Pick<EventForm, "control">)
 	const { DateTimeInput } = useRuntime().services;
 	const deviceZone = useAppState(selectTimeZone);
 	const { value: times, onChange, error } = useField({ control, name: "times" });
+	const here = localTimeAt(instantOf(times.start, times.timeZone), deviceZone);
 	const zoneHint =
 		times.allDay || times.timeZone === deviceZone
 			? undefined
-			: t("calendar.zoneHint", { zone: times.timeZone.replaceAll("_", " ") });
+			: t("calendar.zoneHint", {
+					zone: times.timeZone.replaceAll("_", " "),
+					date: dates.day(here.day),
+					time: dates.time(here.minutes),
+				});
 
 	const pickers = (edge: "start" | "end", onPick: (time: LocalTime) => void): ReactElement => (
 		<View style={[layout.wrap, styles.pickers]}>

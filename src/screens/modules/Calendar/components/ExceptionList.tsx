@@ -46,7 +46,9 @@ export default function ExceptionList({ event, onRestored }: Props): ReactElemen
 
 	const restore = (date: Day): void =>
 		run(async () => {
-			await commit((records) => restoreOccurrence(records, event.id, date));
+			await commit((records) => restoreOccurrence(records, event.id, date), {
+				announce: t("repeats.restored", { date: dates.day(date) }),
+			});
 			onRestored(date);
 		});
 

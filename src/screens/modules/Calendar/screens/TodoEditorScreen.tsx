@@ -1,4 +1,12 @@
-import { FIELD_SCHEMAS, reviseTodo, shiftDay, stopTodoFrom, type Todo, type TodoDraft } from "@dayjar/domain";
+import {
+	FIELD_SCHEMAS,
+	rescheduledFrom,
+	reviseTodo,
+	shiftDay,
+	stopTodoFrom,
+	type Todo,
+	type TodoDraft,
+} from "@dayjar/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -14,6 +22,7 @@ import { useEditor, type Conclusion } from "../../../../hooks/useEditor";
 import { useOpenedRecord } from "../../../../hooks/useOpenedRecord";
 import { useQuestion } from "../../../../hooks/useQuestion";
 import { useWords } from "../../../../i18n";
+import { useSession } from "../../../../store/hooks";
 import type { ScreenProps } from "../../../../types/routes";
 import { describeRule } from "../describeRule";
 import { useDefaultCategory } from "../useDefaultCategory";
@@ -24,6 +33,7 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 	const { day, todoId } = route.params;
 	const words = useWords();
 	const { t, dates } = words;
+	const { ledger } = useSession();
 	const { commit } = useCommit();
 	const ask = useQuestion();
 	const { category, remember } = useDefaultCategory();
@@ -87,7 +97,13 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 			/>
 			<CategoryField control={control} name="categoryId" label={t("common.category")} />
 			<DayField control={control} name="date" />
-			{reschedules && <Callout text={t("repeats.reschedules", { date: dates.day(day) })} />}
+			{todo && reschedules && (
+				<Callout
+					text={t("repeats.reschedules", {
+						date: dates.day(rescheduledFrom(ledger.records, todo, day, date)),
+					})}
+				/>
+			)}
 			<ChoiceField
 				control={control}
 				name="repeat"

@@ -28,7 +28,7 @@ export default function MonthTotals({ month }: { month: Month }): ReactElement {
 	const notes = [
 		t("money.comparedWith", { month: dates.month(previous.month) }),
 		current.allocated > 0 && t("money.wentToGoals", { amount: money.full(current.allocated) }),
-		current.allocated < 0 && t("money.cameFromGoals", { amount: money.full(-current.allocated) }),
+		current.fromGoals > 0 && t("money.cameFromGoals", { amount: money.full(current.fromGoals) }),
 	];
 
 	return (

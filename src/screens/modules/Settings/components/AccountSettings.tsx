@@ -12,7 +12,7 @@ export default function AccountSettings(): ReactElement {
 	const runtime = useRuntime();
 	const { t } = useWords();
 	const session = useSession();
-	const { user, api, ledger } = session;
+	const { user, ledger } = session;
 	const { run, failure } = useAttempt();
 	const confirm = useConfirmation();
 
@@ -27,16 +27,12 @@ export default function AccountSettings(): ReactElement {
 	}
 
 	async function deleteAccount(): Promise<void> {
-		if (
-			!(await confirm({
-				title: t("account.deleteTitle"),
-				message: t("account.deleteMessage"),
-				action: t("account.deleteForGood"),
-			}))
-		)
-			return;
-		await api.deleteAccount();
-		await runtime.signOut(session);
+		const agreed = await confirm({
+			title: t("account.deleteTitle"),
+			message: t("account.deleteMessage"),
+			action: t("account.deleteForGood"),
+		});
+		if (agreed) await runtime.deleteAccount(session);
 	}
 
 	return (

@@ -27,7 +27,8 @@ export default function RefusedCard({ item }: { item: RefusedItem }): ReactEleme
 	const timeZone = useAppState(selectTimeZone);
 
 	const refilable = refilableEdit(item, user.id);
-	const { kind, id, refusal = "invalid" } = refilable ?? item[0];
+	const headline = refilable ?? item.find((edit) => edit.kind === "moneyRecord") ?? item[0];
+	const { kind, id, refusal = "invalid" } = headline;
 	const { record } = item.filter((edit) => edit.id === id).at(-1) ?? item[0];
 	const { name, day, note } = describeRecord(ledger.records, kind, record, timeZone);
 	const amount = "amount" in record && record.amount !== null && money.full(record.amount, record.currency);

@@ -24,8 +24,8 @@ export default function LeftoverCard(): ReactElement {
 	const { accent, card } = usePalette();
 	const day = useAppState(selectToday);
 	const working = useAppState((state) => selectLeftover(state, monthOf(day)));
-	const { month, income, expense, allocated, leftover } = working;
-	const [earlier] = useAppState(selectEarlierLeftovers);
+	const { month, income, expense, allocated, fromGoals, leftover } = working;
+	const earlier = useAppState(selectEarlierLeftovers).find((each) => each.leftover > 0);
 	const figure = money.full(leftover);
 
 	return (
@@ -50,10 +50,8 @@ export default function LeftoverCard(): ReactElement {
 				figures={[
 					{ name: t("money.income"), text: money.full(income) },
 					{ name: `− ${t("money.expenses")}`, text: money.full(expense) },
-					{
-						name: allocated < 0 ? `+ ${t("goals.fromSavings")}` : `− ${t("goals.allocated")}`,
-						text: money.full(Math.abs(allocated)),
-					},
+					{ name: `− ${t("goals.allocated")}`, text: money.full(allocated) },
+					...(fromGoals > 0 ? [{ name: `+ ${t("goals.fromSavings")}`, text: money.full(fromGoals) }] : []),
 				]}
 			/>
 			<LeftOutNote month={month} />

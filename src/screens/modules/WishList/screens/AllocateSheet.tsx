@@ -15,7 +15,7 @@ import { selectLeftover, selectPurse, selectToday } from "../../../../store/sele
 import { layout, SPACE } from "../../../../theme";
 import type { ScreenProps } from "../../../../types/routes";
 import AllocationRow from "../components/AllocationRow";
-import NoGoalYet from "../components/NoGoalYet";
+import NoGoalToFill from "../components/NoGoalToFill";
 import NothingToAllocate from "../components/NothingToAllocate";
 import { selectAllocatableGoals } from "../selectors";
 import { useAllocation } from "../useAllocation";
@@ -45,15 +45,13 @@ export default function AllocateSheet({ navigation, route }: ScreenProps<"Alloca
 	useFocusInView(() => list.current?.getNativeScrollRef());
 
 	if (leftover <= 0 || goals.length === 0) {
+		const deposit = (): void => navigation.replace("GoalContribution", { day: today, plain: true });
 		return (
 			<Sheet control={sheet} title={t("goals.allocate")}>
 				{leftover > 0 ? (
-					<NoGoalYet />
+					<NoGoalToFill onDeposit={deposit} />
 				) : (
-					<NothingToAllocate
-						{...working}
-						onDeposit={() => navigation.replace("GoalContribution", { day: today, plain: true })}
-					/>
+					<NothingToAllocate {...working} onDeposit={deposit} />
 				)}
 			</Sheet>
 		);
