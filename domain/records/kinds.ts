@@ -61,7 +61,10 @@ const TRAITS: { [K in Kind]: Traits<K> } = {
 	moneyRecord: {
 		owner: "ownerId",
 		parent: { field: "categoryId", kind: "category" },
-		bundles: [["amount", "currency"]],
+		bundles: [
+			["amount", "currency"],
+			["type", "budgetCategoryId"],
+		],
 		ownerOnly: ["categoryId", "type", "currency", "budgetCategoryId", "deleted"],
 		fixed: ["fromSavings"],
 	},

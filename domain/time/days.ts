@@ -37,6 +37,10 @@ export const dayOfMonth = (day: Day): number => Number(day.slice(8));
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
+/** The day for something added while a month is in view. */
+export const defaultDayIn = (month: Month, today: Day): Day =>
+	month === monthOf(today) ? today : `${month}-01`;
+
 export function daysIn({ from, to }: DayRange): Day[] {
 	const first = dayNumber(from);
 	return Array.from({ length: dayNumber(to) - first + 1 }, (_, index) => dayFromNumber(first + index));

@@ -1,6 +1,7 @@
 import { compareCodes, type Category, type Kind, type Synced } from "@dayjar/domain";
 import type { Context } from "../context";
-import { detachFrom, dropMember } from "../sharing/members";
+import { detachFrom } from "../sharing/detachment";
+import { dropMember } from "../sharing/members";
 import type { Draft } from "../sync/Draft";
 import { writeRecords } from "../sync/writeRecords";
 

@@ -3,19 +3,26 @@ import type { Context } from "../context";
 import type { Draft } from "../sync/Draft";
 import type { Verdict } from "../sync/push";
 
-/** The records that a push really changed. An event saved with its subtasks is one piece of news. */
-function newsIn(published: Draft, verdicts: Verdict[]): RecordKey[] {
-	const changed = new Map<string, RecordKey>();
+interface News extends RecordKey {
+	categoryId: string;
+}
+
+/** What a push really changed in shared categories. An event saved with its subtasks is one piece of news. */
+function newsIn(published: Draft, verdicts: Verdict[]): News[] {
+	const changed = new Map<string, News[]>();
 	for (const key of verdicts) {
-		if (typeof key === "string" || !published.get("category", categoryIdOf(published, key) ?? "")?.isShared)
-			continue;
+		if (typeof key === "string") continue;
 		const { kind, id } = key;
-		if (published.get(kind, id)?.version !== published.stored.get(kind, id)?.version) {
-			changed.set(keyText(key), { kind, id });
-		}
+		// A record that moved is news where it was, too.
+		const shared = [...new Set([categoryIdOf(published.stored, key), categoryIdOf(published, key)])].flatMap(
+			(categoryId) =>
+				categoryId && published.get("category", categoryId)?.isShared ? { kind, id, categoryId } : [],
+		);
+		if (shared.length > 0 && published.get(kind, id)?.version !== published.stored.get(kind, id)?.version)
+			changed.set(keyText(key), shared);
 	}
 
-	return [...changed.values()].filter(({ kind, id }) => {
+	return [...changed.values()].flat().filter(({ kind, id }) => {
 		const parent = parentKeyOf(kind, published.get(kind, id) ?? {});
 		return !parent || parent.kind === "category" || !changed.has(keyText(parent));
 	});
@@ -28,17 +35,15 @@ export async function announceEdits(
 	actorId: string,
 	verdicts: Verdict[],
 ): Promise<void> {
-	for (const [categoryId, news] of groupBy(newsIn(published, verdicts), (key) =>
-		categoryIdOf(published, key),
-	)) {
+	for (const [categoryId, news] of groupBy(newsIn(published, verdicts), (each) => each.categoryId)) {
 		const latest = news.at(-1);
-		if (!categoryId || !latest) continue;
+		if (!latest) continue;
 
 		const others = [...audienceOf(published, { kind: "category", id: categoryId })].filter(
 			(id) => id !== actorId,
 		);
 		for (const session of await store.run(({ sessions }) => sessions.wantingNotices(others))) {
-			await notifier.notify(session.id, { ...latest, categoryId, actorId, count: news.length });
+			await notifier.notify(session.id, { ...latest, actorId, count: news.length });
 		}
 	}
 }

@@ -1,14 +1,7 @@
-import {
-	canSee,
-	holdsOthersMoney,
-	membershipId,
-	toTimestamp,
-	type Category,
-	type Goal,
-	type MoneyRecord,
-} from "@dayjar/domain";
+import { canSee, holdsOthersMoney, membershipId, toTimestamp, type Category } from "@dayjar/domain";
 import { Refused } from "../errors";
 import type { Draft } from "../sync/Draft";
+import { detachFrom } from "./detachment";
 
 /** Loads a category with its memberships. To a stranger it does not exist. */
 export async function loadCategory(draft: Draft, userId: string, id: string): Promise<Category> {
@@ -40,22 +33,6 @@ export async function addMember(draft: Draft, category: Category, userId: string
 		version: 0,
 	});
 	markIfShared(draft, category.id);
-}
-
-/** Makes money records and goals personal again. They belong to people, so they outlive their category. */
-export async function detachFrom(
-	draft: Draft,
-	categoryId: string,
-	leaves: (record: MoneyRecord | Goal) => boolean,
-): Promise<void> {
-	await draft.load("moneyRecord", "categoryId", [categoryId]);
-	await draft.load("goal", "sharedCategoryId", [categoryId]);
-	for (const { id } of draft.childrenOf("moneyRecord", categoryId).filter(leaves)) {
-		draft.overrule("moneyRecord", id, { categoryId: null });
-	}
-	for (const { id } of draft.childrenOf("goal", categoryId).filter(leaves)) {
-		draft.overrule("goal", id, { sharedCategoryId: null });
-	}
 }
 
 /** Their events and to-dos stay. Their money and goals go with them, unless a goal holds others' money. */

@@ -6,6 +6,8 @@ export interface Stamps {
 	fields: Record<string, number>;
 	/** Fingerprints of edits whose stamp was lowered, which their stamp alone would not show to be repeats. */
 	lowered?: string[];
+	/** For a deleted category: the money records and goals that its deletion detached. */
+	detached?: { at: number; ids: string[] };
 }
 
 export interface StoredRecord<K extends Kind = Kind> {

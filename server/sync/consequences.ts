@@ -8,7 +8,8 @@ import {
 	type RecordKey,
 	type RecordOf,
 } from "@dayjar/domain";
-import { addMember, detachFrom } from "../sharing/members";
+import { detachOnDeletion, reattachOnRevival } from "../sharing/detachment";
+import { addMember } from "../sharing/members";
 import type { Draft } from "./Draft";
 
 interface Written<K extends Kind> {
@@ -23,8 +24,9 @@ function written<K extends Kind>(draft: Draft, kind: K): Written<K>[] {
 async function followCategories(draft: Draft): Promise<void> {
 	for (const { before, after } of written(draft, "category")) {
 		if (!before) await addMember(draft, after, after.ownerId);
+		if (before?.deleted && !after.deleted) await reattachOnRevival(draft, after.id);
 		if (after.deleted && !before?.deleted) {
-			await detachFrom(draft, after.id, () => true);
+			await detachOnDeletion(draft, after.id);
 			await draft.tables.invites.cancelOpen(after.id);
 		}
 	}

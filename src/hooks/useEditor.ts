@@ -1,6 +1,6 @@
-import type { Change } from "@dayjar/domain";
+import { EditRefused, type Change } from "@dayjar/domain";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useWords } from "../i18n";
 import { useSession } from "../store/hooks";
@@ -33,6 +33,7 @@ export function useEditor<Input extends FieldValues, Output>(
 	const { isDirty } = useFormState({ control: form.control });
 	const { run, busy, failure } = useAttempt();
 	const concluded = useRef(false);
+	const [opened] = useState(() => record && ledger.records.get(record.kind, record.id));
 
 	usePreventRemove(isDirty, ({ data: { action } }) => {
 		if (concluded.current) navigation.dispatch(action);
@@ -49,7 +50,9 @@ export function useEditor<Input extends FieldValues, Output>(
 	}
 
 	async function saveUnlessDeleted(values: Output): Conclusion {
-		if (record && ledger.records.get(record.kind, record.id)?.deleted) {
+		const current = record && ledger.records.get(record.kind, record.id);
+		if (opened && !current) throw new EditRefused("noAccess");
+		if (record && current?.deleted) {
 			const choices = [{ value: true, label: t("common.restoreAndSave") }];
 			if (!(await ask({ title: t("common.deletedMeanwhile"), choices }))) return "stay";
 			await ledger.commit([{ ...record, fields: { deleted: false } }]);

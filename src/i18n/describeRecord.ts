@@ -35,12 +35,26 @@ export function describeRecord(
 	const parentKey = parentKeyOf(kind, record);
 	const parent = parentKey && parentKey.kind !== "category" && source.get(parentKey.kind, parentKey.id);
 	const inherited = parent ? describeRecord(source, parentKey.kind, parent, timeZone) : {};
+	const budget =
+		"budgetCategoryId" in record ? source.get("budgetCategory", record.budgetCategoryId) : undefined;
 	return {
-		name: firstText(record, "title", "name", "budgetName", "displayName") ?? inherited.name,
+		name: firstText(record, "title", "name", "budgetName", "displayName") ?? budget?.name ?? inherited.name,
 		day:
 			startDayOf(record, timeZone) ??
 			firstText(record, "localDate", "date", "occurrenceDate") ??
 			inherited.day,
 		note: firstText(record, "notes", "note"),
 	};
+}
+
+/** What someone must have done to leave a record as it is. */
+export function deedBehind(
+	kind: Kind,
+	record: AnyRecord,
+): "added" | "updated" | "deleted" | "ticked" | "saved" {
+	if ("completedAt" in record) return record.done ? "ticked" : "updated";
+	if ("goalId" in record) return record.amount > 0 ? "saved" : "updated";
+	if (kind === "eventException") return "updated";
+	if (record.deleted) return "deleted";
+	return record.version === 1 ? "added" : "updated";
 }

@@ -98,6 +98,16 @@ onEachStore((backend) => {
 			]);
 		});
 
+		test("tell of an item that was moved out of the category", async () => {
+			const { owner, member, family } = await registerCouple(backend);
+			const id = await owner.add("event", { categoryId: family });
+			await owner.api.registerForNotices();
+			await member.edit("event", id, { categoryId: await member.add("category") });
+			expect(await waitingFor(owner)).toEqual([
+				{ categoryId: family, actorId: member.id, kind: "event", id, count: 1 },
+			]);
+		});
+
 		test("stop once they are turned off", async () => {
 			const { owner, member, family } = await registerCouple(backend);
 			await member.api.registerForNotices();

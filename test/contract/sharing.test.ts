@@ -178,6 +178,24 @@ onEachStore((backend) => {
 		);
 	});
 
+	test.each([
+		["at once", 0, { moneyRecord: 1, goal: 1, contribution: 1 }],
+		["much later", HOUR_MS + 1, {}],
+	])("reviving a category %s brings back only what members still expect to share", async (_, delay, back) => {
+		const { owner, member, family } = await registerCouple(backend);
+		await member.add("moneyRecord", { categoryId: family });
+		await member.add("contribution", { goalId: await member.add("goal", { sharedCategoryId: family }) });
+		const reworded = await member.add("moneyRecord", { categoryId: family });
+
+		await owner.edit("category", family, { deleted: true });
+		backend.clock.ahead += 1;
+		await member.edit("moneyRecord", reworded, { note: "Just for me" });
+		backend.clock.ahead += delay;
+		await owner.signInAgain();
+		await owner.edit("category", family, { deleted: false });
+		expect(await holdings(owner)).toEqual({ category: 1, membership: 2, ...back });
+	});
+
 	test("what was deleted before sharing stays unseen, unless it is revived", async () => {
 		const [owner, guest] = [await registerUser(backend), await registerUser(backend)];
 		const categoryId = await owner.add("category");

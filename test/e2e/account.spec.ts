@@ -8,6 +8,7 @@ test("a new user signs up with the locale's currency, and finds an empty app tha
 	const phone = await openPhone(undefined, { locale: "en-GB" });
 	await phone.tap("Create account");
 	await expect(phone.button("Currency GBP")).toBeVisible();
+	await expect(phone.text(/^Fetching/)).toBeHidden();
 
 	await phone.fill({ Name: "Noor", Email: "noor@", Password: "short" });
 	await phone.tap("Create account");

@@ -152,3 +152,22 @@ test("the household view shows who paid what, while the user's own totals leave 
 		.poll(() => member.all("moneyRecord"))
 		.toContainEqual(expect.objectContaining({ amount: 3_100, ownerId: member.id }));
 });
+
+test("a record begun in last month keeps that month, and its currency if another device changes it", async ({
+	openPhone,
+	user,
+}) => {
+	const phone = await openPhone(user);
+	await phone.tab("Money");
+	await phone.tap("Previous month");
+	await phone.tap("Add income or expense");
+	await phone.fill({ Amount: "500" });
+	await user.edit("profile", user.id, { currency: "USD" });
+	await user.add("budgetCategory");
+	await phone.choose("Books");
+	await phone.save();
+	await expect
+		.poll(() => user.all("moneyRecord"))
+		.toMatchObject([{ amount: 500, currency: "JPY", localDate: "2026-12-01" }]);
+	await expect(phone.text("No USD records in December 2026.")).toBeVisible();
+});

@@ -228,3 +228,20 @@ test("notifications stay off when refused; when allowed, a burst becomes one toa
 	await phone.tap("Open");
 	await expect(phone.role("heading", "Wednesday, January 20")).toBeVisible();
 });
+
+test("a half-typed private to-do stays private when something else is added to a shared category", async ({
+	openPhone,
+	backend,
+}) => {
+	const { owner } = await registerCouple(backend);
+	const categoryId = await owner.add("category", { name: "Mine" });
+	const phone = await openPhone(owner);
+	await phone.day(TODAY).click();
+	await phone.fill({ "Add a to-do": "Surprise" });
+	await phone.tap("Add an event");
+	await phone.fill({ Title: "Picnic" });
+	await phone.choose("Family, shared");
+	await phone.save();
+	await phone.back();
+	await expect.poll(() => owner.all("todo")).toMatchObject([{ title: "Surprise", categoryId }]);
+});

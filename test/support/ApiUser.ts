@@ -61,6 +61,10 @@ export async function registerUser({ http, clock }: { http: Http; clock?: any },
 			return (await user.all(kind)).find((record) => record.id === id);
 		},
 
+		async signInAgain() {
+			Object.assign(api, apiOf(http, await createAuthApi(http).login(login)));
+		},
+
 		async invite(guest, categoryId) {
 			await guest.api.join((await api.createInvite(categoryId)).code);
 		},

@@ -4,6 +4,7 @@ export default {
 	new: "New category",
 	edit: "Edit category",
 	example: "Study, Work, Family…",
+	nameTaken: "You already have a category with this name.",
 	color: "Colour",
 	colors: {
 		blue: "Blue",

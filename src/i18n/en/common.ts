@@ -23,6 +23,7 @@ export default {
 	listSeparator: ", ",
 	monthButton: "%{month}, choose another month",
 	moveDown: "Move down",
+	movedTo: "Moved to %{date}",
 	moveTo: "Move to %{name}",
 	moveUp: "Move up",
 	name: "Name",

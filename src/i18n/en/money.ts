@@ -16,6 +16,7 @@ export default {
 	inCurrency: "In %{currency}",
 	balance: "Balance",
 	noRecords: "Nothing recorded in %{month}.",
+	noRecordsInCurrency: "No %{currency} records in %{month}.",
 	addRecord: "Add income or expense",
 	newRecord: "New record",
 	records: "Records",

@@ -70,7 +70,6 @@ export default {
 	exceptions: "Skipped and changed dates",
 	skipped: "Skipped",
 	changed: "Changed",
-	movedTo: "Moved to %{date}",
 	restore: "Restore",
 	restoreDate: "Restore %{date}",
 	restored: "Restored %{date}",

@@ -33,6 +33,9 @@ export default {
 	join: "Join",
 	joined: "You have joined",
 	notice: {
+		added: "%{member} added “%{name}”",
+		ticked: "%{member} ticked off “%{name}”",
+		saved: "%{member} put money into “%{name}”",
 		updated: "%{member} updated “%{name}”",
 		deleted: "%{member} deleted “%{name}”",
 		several: { one: "%{member} made a change", other: "%{member} made %{count} changes" },

@@ -7,6 +7,7 @@ export default {
 	new: "新しいカテゴリ",
 	edit: "カテゴリを編集",
 	example: "勉強、仕事、家族など",
+	nameTaken: "同じ名前のカテゴリがすでにあります。",
 	color: "色",
 	colors: {
 		blue: "青",

@@ -26,6 +26,7 @@ export default {
 	listSeparator: "・",
 	monthButton: "%{month}、別の月を選択",
 	moveDown: "下へ移動",
+	movedTo: "%{date}へ移動",
 	moveTo: "%{name}へ移動",
 	moveUp: "上へ移動",
 	name: "名前",

@@ -16,6 +16,7 @@ export default {
 	inCurrency: "%{currency}の記録",
 	balance: "収支の推移",
 	noRecords: "%{month}の記録はありません。",
+	noRecordsInCurrency: "%{month}の%{currency}の記録はありません。",
 	addRecord: "収入・支出を追加",
 	newRecord: "新しい記録",
 	records: "記録",

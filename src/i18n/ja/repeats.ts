@@ -70,7 +70,6 @@ export default {
 	exceptions: "スキップ・変更した日",
 	skipped: "スキップ",
 	changed: "変更あり",
-	movedTo: "%{date}へ移動",
 	restore: "復元",
 	restoreDate: "%{date}を復元",
 	restored: "%{date}を復元しました",

@@ -36,6 +36,9 @@ export default {
 	join: "参加",
 	joined: "参加しました",
 	notice: {
+		added: "%{member}さんが「%{name}」を追加しました",
+		ticked: "%{member}さんが「%{name}」を完了しました",
+		saved: "%{member}さんが「%{name}」に入金しました",
 		updated: "%{member}さんが「%{name}」を更新しました",
 		deleted: "%{member}さんが「%{name}」を削除しました",
 		several: "%{member}さんが%{count}件変更しました",

@@ -64,7 +64,8 @@ export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits 
 				label: t(`repeats.scope.${value}`),
 				detail: outcomeOf(revision(), value),
 			}));
-			const remark = touchedIn({ opened, edited }).subtaskList ? t("repeats.subtaskHint") : undefined;
+			const touched = touchedIn({ opened, edited });
+			const remark = touched.subtaskList ? t("repeats.subtaskHint") : undefined;
 			const message = choices?.length === 0 ? t("repeats.noScope") : remark;
 			const scope = choices ? await ask({ title: t("repeats.saveTitle"), message, choices }) : "all";
 			if (!scope) return "stay";
@@ -75,7 +76,10 @@ export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits 
 				message: t("repeats.dropMessage", { count }),
 			};
 			if (count > 0 && !(await confirm({ ...warning, action: t("repeats.saveAnyway") }))) return "stay";
-			return commit((records) => reviseEvent(records, revision(), scope, now()).changes);
+			const announce = touched.day
+				? t("common.movedTo", { date: dates.day(edited.times.start.day) })
+				: undefined;
+			return commit((records) => reviseEvent(records, revision(), scope, now()).changes, { announce });
 		},
 
 		async remove() {

@@ -6,7 +6,7 @@ import { useDispatch } from "react-redux";
 import { showToast } from "../../../components/toast";
 import { useMemberName } from "../../../hooks/useMemberName";
 import { useWords } from "../../../i18n";
-import { describeRecord } from "../../../i18n/describeRecord";
+import { deedBehind, describeRecord } from "../../../i18n/describeRecord";
 import type { PushMessage } from "../../../services/types";
 import { useAppState, useRuntime, useSession } from "../../../store/hooks";
 import { userPreferencesChanged } from "../../../store/state";
@@ -34,8 +34,8 @@ export function useNotifications(): void {
 			const { name, day = today } = record ? describeRecord(records, kind, record, timeZone) : {};
 			const member = nameOf(actorId);
 			const body =
-				count === 1 && name
-					? t(record?.deleted ? "sharing.notice.deleted" : "sharing.notice.updated", { member, name })
+				count === 1 && record && name
+					? t(`sharing.notice.${deedBehind(kind, record)}`, { member, name })
 					: t("sharing.notice.several", { member, count });
 			return category && { title: category.name, body, day };
 		},

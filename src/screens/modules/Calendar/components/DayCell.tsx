@@ -18,6 +18,7 @@ interface Props extends GridDay {
 }
 
 const MOST_DOTS = 12;
+const WORD_WIDER_THAN_CELL = /\S{10}/;
 /** Seven columns leave no room for more. Day Detail has the same at any text size. */
 const MOST_TEXT_SCALE = 1.15;
 
@@ -32,6 +33,7 @@ function DayCell(props: Props): ReactElement {
 	const styles = useThemedStyles();
 	const { t, dates, money } = useWords();
 
+	const [holiday] = holidays;
 	const layers = hasDeviceEvents
 		? [...categories, { name: t("calendar.device"), color: DEVICE_COLOR }]
 		: categories;
@@ -74,16 +76,16 @@ function DayCell(props: Props): ReactElement {
 					{(net > 0 ? "+" : "") + money.short(net)}
 				</Label>
 			)}
-			{holidays.length > 0 && (
+			{holiday !== undefined && (
 				<Label
 					size="tiny"
 					tone="red"
 					centered
-					numberOfLines={net === undefined ? 2 : 1}
+					numberOfLines={net === undefined && !WORD_WIDER_THAN_CELL.test(holiday) ? 2 : 1}
 					maxFontSizeMultiplier={1}
 					style={[styles.small, styles.holiday]}
 				>
-					{holidays[0]}
+					{holiday}
 				</Label>
 			)}
 			{deadlines.length > 0 && (

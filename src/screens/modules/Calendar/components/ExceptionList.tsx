@@ -40,7 +40,7 @@ export default function ExceptionList({ event, onRestored }: Props): ReactElemen
 		if (kind === "skipped") return t("repeats.skipped");
 		const { from } = daysTouched(changedSpan(plannedSpan(event, occurrenceDate), exception), event.timeZone);
 		const what =
-			from === occurrenceDate ? t("repeats.changed") : t("repeats.movedTo", { date: dates.day(from) });
+			from === occurrenceDate ? t("repeats.changed") : t("common.movedTo", { date: dates.day(from) });
 		return title ? `${what} · ${title}` : what;
 	}
 

@@ -5,6 +5,7 @@ import Button from "../../../../components/Button";
 import Card from "../../../../components/Card";
 import EmojiTile from "../../../../components/EmojiTile";
 import Label from "../../../../components/Label";
+import LeftOutNote from "../../../../components/LeftOutNote";
 import MoneyRow from "../../../../components/MoneyRow";
 import Row from "../../../../components/Row";
 import RowGroup from "../../../../components/RowGroup";
@@ -66,6 +67,7 @@ function TodayList(): ReactElement {
 					onPress={() => navigation.navigate("Tabs", { screen: "WishList" })}
 				/>
 			</Card>
+			<LeftOutNote month={month} />
 		</Section>
 	);
 }

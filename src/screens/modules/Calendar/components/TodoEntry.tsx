@@ -18,13 +18,21 @@ interface Props {
 }
 
 /** The chip shows where the to-do will go, so that nothing is shared by accident. */
-export default function TodoEntry({ day, category, onCategoryChange }: Props): ReactElement {
+export default function TodoEntry({ day, category: suggested, onCategoryChange }: Props): ReactElement {
 	const { t } = useWords();
 	const { commit } = useCommit();
 	const ask = useQuestion();
 	const categories = useAppState(selectCategories);
 	const [title, setTitle] = useState("");
 	const [failure, setFailure] = useState<string>();
+	// What has been typed keeps its category, whatever the suggestion does meanwhile.
+	const [typedUnder, setTypedUnder] = useState(suggested);
+	const category = title === "" ? suggested : typedUnder;
+
+	function type(text: string): void {
+		setTypedUnder(category);
+		setTitle(text);
+	}
 
 	function add(): void {
 		if (title.trim() === "") return;
@@ -43,14 +51,16 @@ export default function TodoEntry({ day, category, onCategoryChange }: Props): R
 	useEffect(() => () => addOnLeaving(), []);
 
 	async function chooseCategory(): Promise<void> {
-		const choices = categories.map(({ id, name, color, isShared }) => ({
-			value: id,
-			label: name,
-			color,
-			detail: isShared ? t("common.shared") : undefined,
+		const choices = categories.map((each) => ({
+			value: each,
+			label: each.name,
+			color: each.color,
+			detail: each.isShared ? t("common.shared") : undefined,
 		}));
 		const chosen = await ask({ title: t("calendar.addTodosTo"), choices });
-		if (chosen) onCategoryChange(chosen);
+		if (!chosen) return;
+		setTypedUnder(chosen);
+		onCategoryChange(chosen.id);
 	}
 
 	const chip = (
@@ -69,7 +79,7 @@ export default function TodoEntry({ day, category, onCategoryChange }: Props): R
 			<QuickEntry
 				placeholder={t("calendar.addTodo")}
 				value={title}
-				onChangeText={setTitle}
+				onChangeText={type}
 				onSubmitEditing={add}
 				trailing={chip}
 			/>

@@ -1,4 +1,4 @@
-import { monthOf, type Day, type Month } from "@dayjar/domain";
+import { defaultDayIn, monthOf, type Day, type Month } from "@dayjar/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
 import Chip from "../../../../components/Chip";
@@ -30,7 +30,7 @@ export default function CalendarHomeScreen(): ReactElement {
 		<TabFrame
 			title={t("tabs.Calendar")}
 			action={away && <Chip label={t("calendar.today")} onPress={() => setChosenMonth(undefined)} />}
-			add={{ label: t("common.add"), onPress: () => void addOn(away ? `${month}-01` : today) }}
+			add={{ label: t("common.add"), onPress: () => void addOn(defaultDayIn(month, today)) }}
 		>
 			<ScrollBody>
 				{needsCategory && <FirstCategoryPrompt />}

@@ -60,8 +60,9 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 				remember(fields.categoryId);
 				return commit([{ kind: "todo", id, fields }]);
 			}
+			const moved = date === day ? undefined : t("common.movedTo", { date: dates.day(date) });
 			return commit((records) => reviseTodo(records, records.get("todo", id) ?? todo, opened, fields), {
-				announce: reschedules ? t("repeats.rescheduled", { name: fields.title }) : undefined,
+				announce: reschedules ? t("repeats.rescheduled", { name: fields.title }) : moved,
 			});
 		},
 		{ kind: "todo", id },

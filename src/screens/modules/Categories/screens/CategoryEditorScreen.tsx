@@ -1,7 +1,7 @@
 import { changedFields, FIELD_SCHEMAS, nextSortOrder } from "@dayjar/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import Card from "../../../../components/Card";
 import Dot from "../../../../components/Dot";
 import TextField from "../../../../components/forms/TextField";
@@ -49,6 +49,9 @@ export default function CategoryEditorScreen({
 		{ kind: "category", id },
 	);
 
+	const typedName = useWatch({ control: form.control, name: "name" }).trim().toLowerCase();
+	const nameTaken = categories.some((other) => other.id !== id && other.name.toLowerCase() === typedName);
+
 	const swatches = COLOR_NAMES.map((name) => ({
 		value: CATEGORY_SWATCHES[name],
 		name: t(`categories.colors.${name}`),
@@ -66,6 +69,7 @@ export default function CategoryEditorScreen({
 				name="name"
 				label={t("common.name")}
 				placeholder={t("categories.example")}
+				hint={nameTaken ? t("categories.nameTaken") : undefined}
 				autoFocus={!opened}
 			/>
 			<TileField control={form.control} name="color" label={t("categories.color")} tiles={swatches} />

@@ -8,6 +8,7 @@ import ExactAmountInput from "../../../../components/forms/ExactAmountInput";
 import Field from "../../../../components/forms/Field";
 import Label from "../../../../components/Label";
 import { useCommit } from "../../../../hooks/useCommit";
+import { useHeldWhile } from "../../../../hooks/useHeldWhile";
 import { useWords } from "../../../../i18n";
 import { describeFailure } from "../../../../i18n/describeFailure";
 import { useAppState } from "../../../../store/hooks";
@@ -32,8 +33,8 @@ export default function LimitControls({
 	const words = useWords();
 	const { t, dates, money } = words;
 	const { commit } = useCommit();
-	const currency = useAppState(selectCurrency);
 	const [typed, setTyped] = useState<string>();
+	const currency = useHeldWhile(typed !== undefined, useAppState(selectCurrency));
 	const [error, setError] = useState<string>();
 
 	async function save(amount: number | null): Promise<void> {
@@ -49,7 +50,7 @@ export default function LimitControls({
 
 	function saveTyped(): void {
 		if (typed === undefined) return;
-		const parsed = money.parse(typed);
+		const parsed = money.parse(typed, currency);
 		if (parsed.ok) void save(parsed.amount);
 		else if (parsed.reason === "empty" || parsed.reason === "zero")
 			void save(parsed.reason === "zero" ? 0 : null);

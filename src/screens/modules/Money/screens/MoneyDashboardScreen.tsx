@@ -1,4 +1,4 @@
-import { monthOf, type Month } from "@dayjar/domain";
+import { defaultDayIn, monthOf, type Month } from "@dayjar/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import Button from "../../../../components/Button";
@@ -10,7 +10,7 @@ import TabFrame from "../../../../components/frames/TabFrame";
 import MonthStepper from "../../../../components/MonthStepper";
 import { useWords } from "../../../../i18n";
 import { useAppState } from "../../../../store/hooks";
-import { selectMonthSummary, selectToday } from "../../../../store/selectors";
+import { selectCurrency, selectMonthSummary, selectToday } from "../../../../store/selectors";
 import BalanceChart from "../components/BalanceChart";
 import Budgets from "../components/Budgets";
 import Households from "../components/Households";
@@ -20,9 +20,17 @@ import RecentRecords from "../components/RecentRecords";
 export default function MoneyDashboardScreen(): ReactElement {
 	const navigation = useNavigation();
 	const { t, dates } = useWords();
-	const thisMonth = monthOf(useAppState(selectToday));
+	const today = useAppState(selectToday);
+	const currency = useAppState(selectCurrency);
+	const thisMonth = monthOf(today);
 	const [month = thisMonth, setMonth] = useState<Month>();
-	const hasRecords = useAppState((state) => selectMonthSummary(state, month).byDay.size > 0);
+	const { byDay, leftOut } = useAppState((state) => selectMonthSummary(state, month));
+	const addToMonth = (): void => navigation.navigate("MoneyEntry", { day: defaultDayIn(month, today) });
+
+	function addToday(): void {
+		setMonth(undefined);
+		navigation.navigate("MoneyEntry", {});
+	}
 
 	return (
 		<TabFrame
@@ -30,24 +38,25 @@ export default function MoneyDashboardScreen(): ReactElement {
 			action={
 				month !== thisMonth && <Chip label={t("money.thisMonth")} onPress={() => setMonth(undefined)} />
 			}
-			add={{ label: t("money.newRecord"), onPress: () => navigation.navigate("MoneyEntry", {}) }}
+			add={{ label: t("money.newRecord"), onPress: addToday }}
 		>
 			<ScrollBody>
 				<Card flush>
 					<MonthStepper month={month} onChange={setMonth} />
 				</Card>
 				<MonthTotals month={month} />
-				{hasRecords ? (
+				{byDay.size > 0 ? (
 					<BalanceChart month={month} />
 				) : (
 					<Card flush>
-						<EmptyState icon="trending-up" text={t("money.noRecords", { month: dates.month(month) })}>
-							<Button
-								label={t("money.addRecord")}
-								onPress={() =>
-									navigation.navigate("MoneyEntry", { day: month === thisMonth ? undefined : `${month}-01` })
-								}
-							/>
+						<EmptyState
+							icon="trending-up"
+							text={t(leftOut.size > 0 ? "money.noRecordsInCurrency" : "money.noRecords", {
+								month: dates.month(month),
+								currency,
+							})}
+						>
+							<Button label={t("money.addRecord")} onPress={addToMonth} />
 						</EmptyState>
 					</Card>
 				)}

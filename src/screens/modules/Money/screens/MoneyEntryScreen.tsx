@@ -7,7 +7,7 @@ import {
 	type MoneyRecord,
 } from "@dayjar/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import Button from "../../../../components/Button";
 import Callout from "../../../../components/Callout";
@@ -36,7 +36,7 @@ const entrySchema = FIELD_SCHEMAS.moneyRecord.omit({ createdAt: true, fromSaving
 export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"MoneyEntry">): ReactElement {
 	const { day, recordId, copyOf, budgetId = "" } = route.params;
 	const words = useWords();
-	const { t, money } = words;
+	const { t, dates, money } = words;
 	const { commit } = useCommit();
 	const layers = useLayers();
 	const nameOf = useMemberName();
@@ -44,7 +44,7 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 	const today = useAppState(selectToday);
 	const { id, opened } = useOpenedRecord("moneyRecord", recordId);
 	const model = useOpenedRecord("moneyRecord", copyOf).opened ?? opened;
-	const currency = model?.currency ?? purse.currency;
+	const [currency] = useState(model?.currency ?? purse.currency);
 	const othersRecord = opened?.ownerId === purse.userId ? undefined : opened;
 
 	const form = useForm({
@@ -66,7 +66,9 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 		form,
 		async (fields) => {
 			const changed = changedFields("moneyRecord", opened, { ...fields, currency });
-			await commit((records) => saveMoneyRecord(records, purse.userId, id, changed));
+			await commit((records) => saveMoneyRecord(records, purse.userId, id, changed), {
+				announce: opened && changed.localDate && t("common.movedTo", { date: dates.day(changed.localDate) }),
+			});
 			if (fields.categoryId !== opened?.categoryId) layers.show(fields.categoryId);
 		},
 		{ kind: "moneyRecord", id },

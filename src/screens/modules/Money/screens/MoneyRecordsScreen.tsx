@@ -1,4 +1,4 @@
-import { byCurrency } from "@dayjar/domain";
+import { byCurrency, defaultDayIn } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import Card from "../../../../components/Card";
 import FigureRow from "../../../../components/FigureRow";
@@ -7,7 +7,7 @@ import IconButton from "../../../../components/IconButton";
 import TotalsRow from "../../../../components/TotalsRow";
 import { useWords } from "../../../../i18n";
 import { useAppState } from "../../../../store/hooks";
-import { selectBudgetsById } from "../../../../store/selectors";
+import { selectBudgetsById, selectToday } from "../../../../store/selectors";
 import type { ScreenProps } from "../../../../types/routes";
 import RecordList from "../components/RecordList";
 import { selectOwnRecords } from "../selectors";
@@ -16,6 +16,7 @@ export default function MoneyRecordsScreen({ navigation, route }: ScreenProps<"M
 	const { month, budgetId } = route.params;
 	const { t, money } = useWords();
 	const budget = useAppState(selectBudgetsById).get(budgetId ?? null);
+	const day = defaultDayIn(month, useAppState(selectToday));
 	const own = useAppState((state) => selectOwnRecords(state, month));
 	const records = budget ? own.filter(({ budgetCategoryId }) => budgetCategoryId === budget.id) : own;
 
@@ -28,7 +29,7 @@ export default function MoneyRecordsScreen({ navigation, route }: ScreenProps<"M
 					icon="add"
 					size={28}
 					label={t("money.newRecord")}
-					onPress={() => navigation.navigate("MoneyEntry", { budgetId })}
+					onPress={() => navigation.navigate("MoneyEntry", { budgetId, day })}
 				/>
 			}
 		>

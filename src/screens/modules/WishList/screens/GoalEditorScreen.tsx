@@ -7,7 +7,7 @@ import {
 	shiftMonth,
 } from "@dayjar/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import Callout from "../../../../components/Callout";
 import AmountField from "../../../../components/forms/AmountField";
@@ -48,7 +48,7 @@ export default function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): 
 	const purse = useAppState(selectPurse);
 	const thisMonth = monthOf(useAppState(selectToday));
 	const { id, opened } = useOpenedRecord("goal", route.params.goalId);
-	const { currency, ownerId } = opened ?? { currency: purse.currency, ownerId: purse.userId };
+	const [{ currency, ownerId }] = useState(opened ?? { currency: purse.currency, ownerId: purse.userId });
 
 	const form = useForm({
 		defaultValues: opened
