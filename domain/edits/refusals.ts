@@ -1,3 +1,6 @@
+import type { RecordSource } from "../records/RecordSet";
+import type { Kind, RecordOf } from "../records/types";
+
 /** Why an edit is not applied. `noAccess` covers "does not exist" too, so strangers learn nothing. */
 export type Refusal =
 	| "invalid"
@@ -17,4 +20,11 @@ export class EditRefused extends Error {
 	constructor(readonly reason: Refusal) {
 		super(`The edit was refused: ${reason}`);
 	}
+}
+
+/** The record as it is now, for a form that may have outlived the user's access to it. */
+export function stillInSight<K extends Kind>(source: RecordSource, kind: K, id: string): RecordOf<K> {
+	const record = source.get(kind, id);
+	if (!record) throw new EditRefused("noAccess");
+	return record;
 }

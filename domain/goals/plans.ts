@@ -130,7 +130,9 @@ export function recordPurchase(records: RecordSet, userId: string, goal: Goal, p
 }
 
 const paymentFor = (records: RecordSet, expenseId: string): Contribution | undefined =>
-	standingEntries(records.all("contribution")).find(({ batchId }) => batchId === expenseId);
+	records.get("moneyRecord", expenseId)?.fromSavings
+		? standingEntries(records.all("contribution")).find(({ batchId }) => batchId === expenseId)
+		: undefined;
 
 /** When a purchase's expense changes its amount or its month, the savings that paid for it follow. */
 export function saveMoneyRecord(
@@ -141,7 +143,7 @@ export function saveMoneyRecord(
 ): Change[] {
 	const saved: Change = { kind: "moneyRecord", id, fields };
 	const expense = records.get("moneyRecord", id);
-	const payment = expense?.fromSavings && (fields.amount ?? fields.localDate) && paymentFor(records, id);
+	const payment = expense && (fields.amount ?? fields.localDate) && paymentFor(records, id);
 	if (!payment || payment.userId !== userId) return [saved];
 
 	const { amount, localDate } = { ...expense, ...fields };

@@ -1,4 +1,4 @@
-import { compareCodes } from "../collections";
+import { compareCodes, sumBy } from "../collections";
 import type { GoalProgress } from "./progress";
 
 /** Amounts by goal id. */
@@ -46,5 +46,4 @@ const byDeadline: Split = (amount, goals) => {
 
 export const SPLITS = { evenly, byPriority, byDeadline };
 
-export const totalOf = (shares: Shares): number =>
-	Object.values(shares).reduce((sum, share) => sum + share, 0);
+export const totalOf = (shares: Shares): number => sumBy(Object.values(shares), (share) => share);

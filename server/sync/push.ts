@@ -34,7 +34,9 @@ async function loadForRules(draft: Draft, userId: string, edits: Edit[]): Promis
 	const assumed = edits.flatMap(({ premise }) => premise ?? []);
 	const keys: RecordKey[] = [...edits, ...edits.flatMap(linkedKeys), ...assumed];
 	await draft.loadLineage(keys);
-	await draft.loadDescendants(assumed.filter((premise) => canSee(draft, userId, premise)));
+	await draft.loadDescendants(
+		assumed.filter((premise) => premise.that !== "endsAsBefore" && canSee(draft, userId, premise)),
+	);
 
 	const needsCurrency = edits.some(
 		({ kind, id, fields }) =>

@@ -1,6 +1,6 @@
-import { EditRefused, type Change } from "@dayjar/domain";
+import { stillInSight, type Change } from "@dayjar/domain";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useWords } from "../i18n";
 import { useSession } from "../store/hooks";
@@ -23,6 +23,7 @@ export interface Editor {
 export function useEditor<Input extends FieldValues, Output>(
 	form: UseFormReturn<Input, unknown, Output>,
 	onSave: (values: Output) => Conclusion,
+	/** The existing record that is being edited. */
 	record?: Pick<Change, "kind" | "id">,
 ): Editor {
 	const { t } = useWords();
@@ -33,7 +34,6 @@ export function useEditor<Input extends FieldValues, Output>(
 	const { isDirty } = useFormState({ control: form.control });
 	const { run, busy, failure } = useAttempt();
 	const concluded = useRef(false);
-	const [opened] = useState(() => record && ledger.records.get(record.kind, record.id));
 
 	usePreventRemove(isDirty, ({ data: { action } }) => {
 		if (concluded.current) navigation.dispatch(action);
@@ -50,9 +50,7 @@ export function useEditor<Input extends FieldValues, Output>(
 	}
 
 	async function saveUnlessDeleted(values: Output): Conclusion {
-		const current = record && ledger.records.get(record.kind, record.id);
-		if (opened && !current) throw new EditRefused("noAccess");
-		if (record && current?.deleted) {
+		if (record && stillInSight(ledger.records, record.kind, record.id).deleted) {
 			const choices = [{ value: true, label: t("common.restoreAndSave") }];
 			if (!(await ask({ title: t("common.deletedMeanwhile"), choices }))) return "stay";
 			await ledger.commit([{ ...record, fields: { deleted: false } }]);

@@ -1,4 +1,12 @@
-import { daysTouched, monthOf, monthRange, shiftMonth, type Month, type Span } from "@dayjar/domain";
+import {
+	daysTouched,
+	monthOf,
+	monthRange,
+	monthsIn,
+	shiftMonth,
+	type Month,
+	type Span,
+} from "@dayjar/domain";
 import { Mutex } from "async-mutex";
 import { dequal } from "dequal/lite";
 import {
@@ -76,12 +84,11 @@ export class DeviceCalendarMirror {
 		const calendars = await source.listCalendars();
 		const ids = calendars.map(({ id }) => id).filter((id) => chosen.includes(id));
 		// A month's grid also shows days of the months beside it.
-		const months = [-1, 0, 1].map((offset) => shiftMonth(month, offset));
 		const range = { from: `${shiftMonth(month, -1)}-01`, to: monthRange(shiftMonth(month, 1)).to };
 		const found = await source.listEvents(ids, range, system.timeZone);
 
 		const fresh: DeviceEventsByMonth = {};
-		for (const each of months) {
+		for (const each of monthsIn(range)) {
 			fresh[each] = found.filter((event) => {
 				const { from, to } = daysTouched(spanOfDeviceEvent(event), system.timeZone);
 				return monthOf(from) <= each && monthOf(to) >= each;

@@ -31,7 +31,8 @@ export class SyncLoop {
 	private automatic = false;
 
 	constructor(private readonly parts: SyncParts) {
-		this.status = { trouble: null, progress: null, primed: parts.ledger.bookmark !== undefined };
+		const primed = parts.ledger.bookmark !== undefined;
+		this.status = { trouble: null, progress: primed ? null : 0, primed };
 	}
 
 	start(): void {

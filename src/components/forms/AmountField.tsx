@@ -1,4 +1,3 @@
-import { decimalsOf } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -6,6 +5,7 @@ import { useWords } from "../../i18n";
 import { TEXT_SIZES } from "../../theme";
 import Label from "../Label";
 import TextField, { type TextFieldProps } from "./TextField";
+import { useAmountTyping } from "./useAmountTyping";
 
 interface Props<Values extends FieldValues> extends TextFieldProps<Values> {
 	currency: string;
@@ -19,9 +19,8 @@ export default function AmountField<Values extends FieldValues>({
 	return (
 		<TextField
 			{...field}
-			inputMode={decimalsOf(currency) > 0 ? "decimal" : "numeric"}
+			{...useAmountTyping(currency)}
 			placeholder={money.digits(0, currency)}
-			atRest={(text) => money.grouped(text, currency)}
 			style={styles.figure}
 			leading={
 				<Label aria-hidden size="figure" tone="accent">

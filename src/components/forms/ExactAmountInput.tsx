@@ -1,9 +1,9 @@
-import { decimalsOf } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useWords } from "../../i18n";
 import Label from "../Label";
 import Input, { type InputProps } from "./Input";
+import { useAmountTyping } from "./useAmountTyping";
 
 /** The small amount field that stands beside a slider. */
 export default function ExactAmountInput({
@@ -14,11 +14,10 @@ export default function ExactAmountInput({
 	return (
 		<Input
 			{...input}
-			inputMode={decimalsOf(currency) > 0 ? "decimal" : "numeric"}
+			{...useAmountTyping(currency)}
 			returnKeyType="done"
 			selectTextOnFocus
 			boxStyle={styles.box}
-			atRest={(text) => money.grouped(text, currency)}
 			style={styles.figure}
 			leading={
 				<Label aria-hidden tone="accent" strong>

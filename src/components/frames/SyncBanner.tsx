@@ -20,9 +20,7 @@ function useBanner(): Banner | undefined {
 	const navigation = useNavigation();
 	const { t } = useWords();
 	const trouble = useAppState(({ sync }) => sync.trouble);
-	const progress = useAppState(
-		({ sync, account }) => sync.progress ?? (account.user && !sync.primed ? 0 : null),
-	);
+	const progress = useAppState(({ sync }) => sync.progress);
 	const refused = useAppState(({ sync }) => sync.refused);
 
 	if (trouble === "offline") return { icon: "cloud-offline", hue: "amber", text: t("sync.offlineBanner") };

@@ -1,7 +1,6 @@
 import {
 	deleteOccurrences,
 	deletionScopes,
-	EditRefused,
 	exceptionOn,
 	reviseEvent,
 	revisedSeries,
@@ -9,6 +8,7 @@ import {
 	savingScopes,
 	scheduleEvent,
 	seriesStartOf,
+	stillInSight,
 	touchedIn,
 	type CalendarEvent,
 	type Day,
@@ -38,11 +38,7 @@ export function useEventEdits(eventId: string, occurrenceDate: Day): EventEdits 
 	const words = useWords();
 	const { t, dates } = words;
 
-	function currentEvent(): CalendarEvent {
-		const event = ledger.records.get("event", eventId);
-		if (!event) throw new EditRefused("noAccess");
-		return event;
-	}
+	const currentEvent = (): CalendarEvent => stillInSight(ledger.records, "event", eventId);
 
 	function outcomeOf(revision: Revision, scope: Scope): string {
 		if (scope === "one") return dates.day(revision.edited.times.start.day);

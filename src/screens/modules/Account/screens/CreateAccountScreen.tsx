@@ -1,16 +1,15 @@
 import { registrationSchema } from "@dayjar/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import Button from "../../../../components/Button";
 import Callout from "../../../../components/Callout";
 import Card from "../../../../components/Card";
+import CurrencyRow from "../../../../components/CurrencyRow";
 import PasswordField from "../../../../components/forms/PasswordField";
 import TextField from "../../../../components/forms/TextField";
 import DetailFrame from "../../../../components/frames/DetailFrame";
 import ScrollBody from "../../../../components/frames/ScrollBody";
-import Row from "../../../../components/Row";
-import CurrencySheet from "../../../../components/sheets/CurrencySheet";
 import { useWords } from "../../../../i18n";
 import { useAppState } from "../../../../store/hooks";
 import { selectCurrency } from "../../../../store/selectors";
@@ -31,7 +30,6 @@ export default function CreateAccountScreen(): ReactElement {
 	});
 	const { control } = form;
 	const currency = useWatch({ control, name: "currency" });
-	const [picking, setPicking] = useState(false);
 	const { submit, busy, failure } = useSignIn(form, (auth, registration) => auth.register(registration));
 
 	return (
@@ -50,24 +48,11 @@ export default function CreateAccountScreen(): ReactElement {
 				<EmailField control={control} name="email" onSubmitEditing={() => form.setFocus("password")} />
 				<PasswordField control={control} name="password" label={t("account.password")} isNew />
 				<Card flush>
-					<Row
-						icon="cash-outline"
-						title={t("common.currency")}
-						value={currency}
-						leadsOn
-						onPress={() => setPicking(true)}
-					/>
+					<CurrencyRow value={currency} onPick={(code) => form.setValue("currency", code)} />
 				</Card>
 				<Callout hue="red" text={failure} />
 				<Button label={t("account.createAccount")} busy={busy} onPress={submit} />
 			</ScrollBody>
-			{picking && (
-				<CurrencySheet
-					value={currency}
-					onPick={(code) => form.setValue("currency", code)}
-					onClosed={() => setPicking(false)}
-				/>
-			)}
 		</DetailFrame>
 	);
 }

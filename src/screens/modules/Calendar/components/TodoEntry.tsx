@@ -1,10 +1,11 @@
 import { newId, type Category, type Day } from "@dayjar/domain";
-import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Callout from "../../../../components/Callout";
 import Chip from "../../../../components/Chip";
 import QuickEntry from "../../../../components/forms/QuickEntry";
 import { useCommit } from "../../../../hooks/useCommit";
+import { useOnLeaving } from "../../../../hooks/useOnLeaving";
 import { useQuestion } from "../../../../hooks/useQuestion";
 import { useWords } from "../../../../i18n";
 import { describeFailure } from "../../../../i18n/describeFailure";
@@ -47,8 +48,7 @@ export default function TodoEntry({ day, category: suggested, onCategoryChange }
 		);
 	}
 
-	const addOnLeaving = useEffectEvent(add);
-	useEffect(() => () => addOnLeaving(), []);
+	useOnLeaving(add);
 
 	async function chooseCategory(): Promise<void> {
 		const choices = categories.map((each) => ({

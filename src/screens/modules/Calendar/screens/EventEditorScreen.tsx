@@ -50,7 +50,7 @@ export default function EventEditorScreen({ route }: ScreenProps<"EventEditor">)
 			remember(edited.categoryId);
 			return edits.create(edited);
 		},
-		{ kind: "event", id },
+		event && { kind: "event", id },
 	);
 
 	function showRestored(occurrenceDate: Day): void {

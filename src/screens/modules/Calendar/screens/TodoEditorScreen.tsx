@@ -65,7 +65,7 @@ export default function TodoEditorScreen({ route }: ScreenProps<"TodoEditor">): 
 				announce: reschedules ? t("repeats.rescheduled", { name: fields.title }) : moved,
 			});
 		},
-		{ kind: "todo", id },
+		todo && { kind: "todo", id },
 	);
 
 	async function remove(existing: Todo): Conclusion {

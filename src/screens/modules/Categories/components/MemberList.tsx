@@ -1,8 +1,8 @@
 import { compareCodes, type Category, type Membership } from "@dayjar/domain";
 import type { ReactElement } from "react";
 import Button from "../../../../components/Button";
-import EmojiTile from "../../../../components/EmojiTile";
 import Field from "../../../../components/forms/Field";
+import InitialTile from "../../../../components/InitialTile";
 import Row from "../../../../components/Row";
 import RowGroup from "../../../../components/RowGroup";
 import { useWords } from "../../../../i18n";
@@ -38,7 +38,7 @@ export default function MemberList({ category, onRemove }: Props): ReactElement 
 					return (
 						<Row
 							key={userId}
-							leading={<EmojiTile emoji={Array.from(name)[0]?.toUpperCase() ?? ""} />}
+							leading={<InitialTile name={name} />}
 							title={userId === ownId ? t("sharing.yourself", { name }) : name}
 							detail={t(`sharing.role.${role}`)}
 							trailing={

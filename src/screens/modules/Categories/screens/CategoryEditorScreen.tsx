@@ -46,7 +46,7 @@ export default function CategoryEditorScreen({
 	const editor = useEditor(
 		form,
 		(fields) => commit([{ kind: "category", id, fields: changedFields("category", opened, fields) }]),
-		{ kind: "category", id },
+		opened && { kind: "category", id },
 	);
 
 	const typedName = useWatch({ control: form.control, name: "name" }).trim().toLowerCase();

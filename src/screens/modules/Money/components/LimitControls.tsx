@@ -1,5 +1,5 @@
 import { setLimit, SLIDER_STEP, sliderEnd, type Month } from "@dayjar/domain";
-import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import AmountSlider from "../../../../components/AmountSlider";
 import Button from "../../../../components/Button";
@@ -9,6 +9,7 @@ import Field from "../../../../components/forms/Field";
 import Label from "../../../../components/Label";
 import { useCommit } from "../../../../hooks/useCommit";
 import { useHeldWhile } from "../../../../hooks/useHeldWhile";
+import { useOnLeaving } from "../../../../hooks/useOnLeaving";
 import { useWords } from "../../../../i18n";
 import { describeFailure } from "../../../../i18n/describeFailure";
 import { useAppState } from "../../../../store/hooks";
@@ -58,8 +59,7 @@ export default function LimitControls({
 	}
 
 	// On a phone, tapping a button does not blur the field, so it can go away with its text unsaved.
-	const saveOnLeaving = useEffectEvent(saveTyped);
-	useEffect(() => () => saveOnLeaving(), []);
+	useOnLeaving(saveTyped);
 
 	return (
 		<Field error={error}>

@@ -71,7 +71,7 @@ export default function MoneyEntryScreen({ navigation, route }: ScreenProps<"Mon
 			});
 			if (fields.categoryId !== opened?.categoryId) layers.show(fields.categoryId);
 		},
-		{ kind: "moneyRecord", id },
+		opened && { kind: "moneyRecord", id },
 	);
 
 	function changeType(chosen: MoneyRecord["type"]): void {

@@ -47,7 +47,7 @@ export default function SpendingCategoryEditorScreen({
 		form,
 		(fields) =>
 			commit([{ kind: "budgetCategory", id, fields: changedFields("budgetCategory", opened, fields) }]),
-		{ kind: "budgetCategory", id },
+		opened && { kind: "budgetCategory", id },
 	);
 
 	async function remove({ name }: BudgetCategory): Conclusion {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
-import EmojiTile from "../../../../components/EmojiTile";
+import type { ReactElement } from "react";
+import CurrencyRow from "../../../../components/CurrencyRow";
+import InitialTile from "../../../../components/InitialTile";
 import Row from "../../../../components/Row";
-import CurrencySheet from "../../../../components/sheets/CurrencySheet";
 import { useCommit } from "../../../../hooks/useCommit";
 import { useWords } from "../../../../i18n";
 import { useAppState, useSession } from "../../../../store/hooks";
@@ -16,36 +16,23 @@ export default function ProfileSettings(): ReactElement {
 	const { commitOrToast } = useCommit();
 	const name = useAppState(selectDisplayName);
 	const currency = useAppState(selectCurrency);
-	const [picking, setPicking] = useState(false);
 
 	return (
-		<>
-			<SettingsGroup>
-				<Row
-					leading={<EmojiTile emoji={Array.from(name)[0]?.toUpperCase() ?? ""} size={48} />}
-					title={name}
-					detail={
-						user.email ?? t(user.authId.startsWith("apple:") ? "settings.withApple" : "settings.withGoogle")
-					}
-					leadsOn
-					onPress={() => navigation.navigate("NameEditor")}
-				/>
-				<Row
-					icon="cash-outline"
-					title={t("common.currency")}
-					value={currency}
-					leadsOn
-					onPress={() => setPicking(true)}
-				/>
-			</SettingsGroup>
-			{picking && (
-				<CurrencySheet
-					message={t("settings.currencyNote")}
-					value={currency}
-					onPick={(code) => commitOrToast([{ kind: "profile", id: user.id, fields: { currency: code } }])}
-					onClosed={() => setPicking(false)}
-				/>
-			)}
-		</>
+		<SettingsGroup>
+			<Row
+				leading={<InitialTile name={name} size={48} />}
+				title={name}
+				detail={
+					user.email ?? t(user.authId.startsWith("apple:") ? "settings.withApple" : "settings.withGoogle")
+				}
+				leadsOn
+				onPress={() => navigation.navigate("NameEditor")}
+			/>
+			<CurrencyRow
+				message={t("settings.currencyNote")}
+				value={currency}
+				onPick={(code) => commitOrToast([{ kind: "profile", id: user.id, fields: { currency: code } }])}
+			/>
+		</SettingsGroup>
 	);
 }

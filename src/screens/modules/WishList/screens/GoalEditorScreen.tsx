@@ -72,7 +72,7 @@ export default function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): 
 			if (shutsOthersOut && !(await confirm(question))) return "stay";
 			return commit([{ kind: "goal", id, fields: changedFields("goal", opened, { ...fields, currency }) }]);
 		},
-		{ kind: "goal", id },
+		opened && { kind: "goal", id },
 	);
 
 	return (

@@ -1,9 +1,9 @@
 import {
 	balanceOf,
-	EditRefused,
 	FIELD_SCHEMAS,
 	markBought,
 	recordPurchase,
+	stillInSight,
 	type Change,
 	type Goal,
 	type RecordSet,
@@ -61,12 +61,9 @@ export default function PurchaseSheet({ route }: ScreenProps<"Purchase">): React
 	});
 
 	async function conclude(plan: (records: RecordSet, goal: Goal) => Change[]): Promise<void> {
-		const planIfVisible = (records: RecordSet): Change[] => {
-			const goal = records.get("goal", goalId);
-			if (!goal) throw new EditRefused("noAccess");
-			return plan(records, goal);
-		};
-		await commit(planIfVisible, { announce: t("goals.bought", { name: opened?.name ?? "" }) });
+		await commit((records) => plan(records, stillInSight(records, "goal", goalId)), {
+			announce: t("goals.bought", { name: opened?.name ?? "" }),
+		});
 		sheet.close();
 	}
 
