@@ -46,6 +46,7 @@ test("a member who is removed while offline finds their edit under Not synced, a
 }) => {
 	const { owner, member } = await registerCouple(backend);
 	await member.add("category", { name: "Mine" });
+	await member.invite(owner, await member.add("category", { name: "Club" }));
 	const [a, b] = [await openPhone(owner), await openPhone(member)];
 	await b.page.context().setOffline(true);
 	await b.add("To-do");
@@ -63,6 +64,7 @@ test("a member who is removed while offline finds their edit under Not synced, a
 	await b.tap("1 change could not be synced");
 	await expect(b.text("Call the plumber")).toBeVisible();
 	await b.tap("Refile");
+	await expect(b.button("Club Everyone in Club will see this.")).toBeVisible();
 	await b.answer("Mine");
 	await b.back();
 	await expect(b.button("Call the plumber Mine")).toBeVisible();

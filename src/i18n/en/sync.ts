@@ -19,7 +19,7 @@ export default {
 	refileTitle: "Refile to",
 	keepPrivate: "No category, just me",
 	needsCategory: "Create a category first, then come back.",
-	openDay: "Open the day",
+	openDay: "Open day",
 	discardTitle: "Discard this change?",
 	discardForGood: "Discard for good",
 	kinds: {

@@ -37,6 +37,7 @@ export default function RefusedCard({ item }: { item: RefusedItem }): ReactEleme
 		const choices: Choice<string | null>[] = categories.map((each) => ({
 			value: each.id,
 			label: each.name,
+			detail: each.isShared ? t("common.seenByMembers", { name: each.name }) : undefined,
 			color: each.color,
 		}));
 		if (kind === "moneyRecord" || kind === "goal")

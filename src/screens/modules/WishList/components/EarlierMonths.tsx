@@ -33,7 +33,7 @@ export default function EarlierMonths(): ReactElement | null {
 				<Row
 					icon="albums-outline"
 					title={t("goals.earlierMonths")}
-					detail={summary.filter(Boolean).join(" · ")}
+					detail={summary.filter(Boolean).join("\n")}
 					trailing={<Icon name={unfolded ? "chevron-up" : "chevron-down"} size={16} />}
 					aria-expanded={unfolded}
 					onPress={() => setUnfolded(!unfolded)}
